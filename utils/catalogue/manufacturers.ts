@@ -17,16 +17,61 @@ export const COMMON_MANUFACTURERS = [
   'ATAG',
 ];
 
+/** Makes that sources spell in more than one way, or with a company suffix. */
+const OTHER_MANUFACTURERS = [
+  'Atlantic',
+  'Coopra',
+  'E.C.A.',
+  'Eco Hometec',
+  'Halstead',
+  'Heatline',
+  'Hermann',
+  'Johnson & Starley',
+  'Keston',
+  'MHS',
+  'Morco',
+  'Navien',
+  'Ravenheat',
+  'Rinnai',
+  'Saunier Duval',
+  'Sile',
+  'Sime',
+];
+
+/** Former and full company names. */
+const ALIASES_BY_MANUFACTURER = {
+  'British Gas': ['British / Scottish Gas', 'British Gas / Scottish Gas', 'Scottish Gas'],
+  Buderus: ['Boulter Buderus', 'Nefit Buderus'],
+  Chaffoteaux: ['Chaffoteaux et Maury', 'Chaffoteaux & Maury'],
+  'De Dietrich': ['De Dietrich Thermique'],
+  Elco: ['Elco Klockner Heiztechnik'],
+  Fagor: ['Fagor Electrodomesticos S.Coop'],
+  Fer: ['Fer Industrie'],
+  Ideal: ['Caradon Ideal', 'Ideal Stelrad'],
+  Lamborghini: ['Lamborghini Caloreclima'],
+  Maxol: ['Burco Maxol'],
+  Myson: ['Myson Combustion Products'],
+  Potterton: ['Potterton International', 'Potterton Myson'],
+  Remeha: ['Broag Remeha'],
+  Thorn: ['Thorn EMI'],
+  Vokera: ['Vokera by Riello', 'Claudio GR (Vokera)'],
+  'Worcester Bosch': ['Worcester', 'Worcester Heat Systems', 'Bosch', 'Bosch Thermotechnology'],
+};
+
+const IGNORED_WORD_PATTERN = /\b(and|boilers|bv|group|heating|limited|ltd|products|spa|srl|uk)\b/g;
+
 const MANUFACTURER_BY_KEY = new Map([
-  ...COMMON_MANUFACTURERS.map((manufacturer) => [getManufacturerKey(manufacturer), manufacturer] as const),
-  ['worcester', 'Worcester Bosch'],
-  ['bosch', 'Worcester Bosch'],
+  ...[...COMMON_MANUFACTURERS, ...OTHER_MANUFACTURERS].map((name) => [getManufacturerKey(name), name] as const),
+  ...Object.entries(ALIASES_BY_MANUFACTURER).flatMap(([name, aliases]) =>
+    [name, ...aliases].map((alias) => [getManufacturerKey(alias), name] as const),
+  ),
 ]);
 
 function getManufacturerKey(name: string): string {
   return name
     .normalize('NFKD')
     .toLowerCase()
+    .replace(IGNORED_WORD_PATTERN, '')
     .replace(/[^a-z0-9]/g, '');
 }
 
