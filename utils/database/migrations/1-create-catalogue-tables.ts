@@ -16,9 +16,23 @@ export const createCatalogueTables = [
     source TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     search_text TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    joined_name TEXT NOT NULL,
+    range_name TEXT NOT NULL,
+    is_bundled INTEGER NOT NULL,
     is_hidden INTEGER NOT NULL
   )`,
   `CREATE INDEX boiler_models_gc_number ON boiler_models (gc_number)`,
+  `CREATE INDEX boiler_models_sort_key ON boiler_models (sort_key) WHERE is_hidden = 0`,
+  `CREATE INDEX boiler_models_manufacturer ON boiler_models (manufacturer) WHERE is_hidden = 0`,
+  `CREATE INDEX boiler_models_range_name ON boiler_models (range_name) WHERE is_hidden = 0`,
+  `CREATE VIEW visible_boiler_models AS SELECT * FROM boiler_models WHERE is_hidden = 0`,
+  `CREATE TABLE product_codes (
+    boiler_model_id TEXT NOT NULL,
+    code TEXT NOT NULL,
+    PRIMARY KEY (boiler_model_id, code)
+  ) WITHOUT ROWID`,
+  `CREATE INDEX product_codes_code ON product_codes (code)`,
   `CREATE TABLE documents (
     id TEXT PRIMARY KEY,
     boiler_model_id TEXT NOT NULL,
@@ -35,6 +49,13 @@ export const createCatalogueTables = [
   `CREATE TABLE fd_rules (
     id TEXT PRIMARY KEY,
     rule_json TEXT NOT NULL,
-    updated_at TEXT NOT NULL
+    updated_at TEXT NOT NULL,
+    is_bundled INTEGER NOT NULL
   )`,
+  `CREATE TABLE catalogue_state (
+    catalogue_version INTEGER NOT NULL,
+    seed_revision TEXT,
+    synced_at TEXT
+  )`,
+  `INSERT INTO catalogue_state (catalogue_version) VALUES (0)`,
 ];

@@ -1,17 +1,33 @@
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import type { SearchColumns } from '@/utils/catalogue/search-columns';
 import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
 
-export interface BoilerModelRow extends Omit<BoilerModel, 'barcodeCodes'> {
+export interface BoilerModelRow extends Omit<BoilerModel, 'barcodeCodes'>, SearchColumns {
   /** JSON array. */
   barcodeCodes: string;
-  searchText: string;
+  /** 1 for a row from the app's seed catalogue, which any row from the server replaces. */
+  isBundled: 0 | 1;
   /** 1 after the server deleted the model. The row stays, because a user's row may refer to it. */
   isHidden: 0 | 1;
+}
+
+export interface CatalogueState {
+  /** The version of the last page applied; 0 before the first. */
+  catalogueVersion: number;
+  seedRevision: string | null;
+  /** When a sync last reached its final page. */
+  syncedAt: string | null;
 }
 
 /** These tables hold only what a sync can rebuild. */
 export interface CatalogueTables {
   boilerModels: BoilerModelRow;
+  /** A view of the boilerModels that are not hidden. */
+  visibleBoilerModels: BoilerModelRow;
+  /** Each model's barcodeCodes, normalised for look-up. */
+  productCodes: { boilerModelId: string; code: string };
   documents: CatalogueDocument;
-  fdRules: { id: string; ruleJson: string; updatedAt: string };
+  fdRules: { id: string; ruleJson: string; updatedAt: string; isBundled: 0 | 1 };
+  /** Always exactly one row. */
+  catalogueState: CatalogueState;
 }

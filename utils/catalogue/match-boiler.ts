@@ -1,0 +1,100 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import type { BadgeReading } from '@/utils/badge/badge-fields';
+import type { AppDatabase } from '@/utils/database/app-database';
+import { assessCandidate, isSameManufacturer, type Assessment, type MatchReason } from './assess-candidate';
+import type { BoilerModel } from './boiler-model';
+import { listManufacturers, listRangeNames } from './catalogue-repository';
+import { listModelsByGcNumber, listModelsByProductCode, listModelsBySimilarName } from './match-candidate-repository';
+import { collectMatchEvidence, type MatchEvidence } from './match-evidence';
+import { isSimilarWord } from './tokenize';
+
+const MAX_CANDIDATE_COUNT = 10;
+const MIN_NAME_SIMILARITY = 0.4;
+
+export interface MatchCandidate {
+  boilerModel: BoilerModel;
+  reason: MatchReason;
+}
+
+export type BoilerMatch =
+  | { kind: 'EXACT'; boilerModel: BoilerModel }
+  /** At least one, the most likely first. */
+  | { kind: 'CANDIDATES'; candidates: MatchCandidate[] }
+  | { kind: 'NONE' };
+
+async function listPossibleModels(
+  database: AppDatabase,
+  evidence: MatchEvidence,
+  rangeNames: string[],
+): Promise<BoilerModel[]> {
+  const { manufacturer, nameTokens, gcNumbers, nearGcNumbers, productCodes } = evidence;
+  const joinedName = nameTokens.join('');
+  const nameQuery = {
+    joinedName,
+    manufacturers: (await listManufacturers(database)).filter(
+      (name) => manufacturer !== null && isSameManufacturer(manufacturer, name),
+    ),
+    rangeNames: rangeNames.filter(
+      (name) => joinedName.includes(name) || nameTokens.some((token) => isSimilarWord(token, name)),
+    ),
+  };
+  const boilerModels = [
+    ...(await listModelsBySimilarName(database, nameQuery)),
+    ...(await listModelsByGcNumber(database, [...gcNumbers, ...nearGcNumbers])),
+    ...(await listModelsByProductCode(database, productCodes)),
+  ];
+  return uniqBy(boilerModels, (boilerModel) => boilerModel.id);
+}
+
+function hasExactEvidence({ hasGcNumber, hasProductCode }: Assessment): boolean {
+  return hasGcNumber || hasProductCode;
+}
+
+/** Tells whether the name suggests that the code which led to `identified` was misread from `rival`'s badge. */
+function isBetterNamed(rival: Assessment, identified: Assessment): boolean {
+  if (rival.isContradicted || rival.name?.relation !== 'SAME' || identified.name === null) return false;
+  if (identified.name.relation === 'PARTIAL') return true;
+  return rival.reason === 'NEAR_GC_NUMBER' && rival.name.similarity > identified.name.similarity;
+}
+
+function isUndisputed(identified: Assessment, assessments: Assessment[], { gcNumbers }: MatchEvidence): boolean {
+  const hasOtherGcNumber = gcNumbers.length > 0 && identified.boilerModel.gcNumber !== null && !identified.hasGcNumber;
+  if (identified.isContradicted || hasOtherGcNumber) return false;
+  const isIdentifiedTwice = identified.hasGcNumber && identified.hasProductCode;
+  return isIdentifiedTwice || !assessments.some((rival) => isBetterNamed(rival, identified));
+}
+
+function isPlausible(assessment: Assessment): boolean {
+  const { reason, name, isContradicted } = assessment;
+  if (hasExactEvidence(assessment) || (reason === 'NEAR_GC_NUMBER' && !isContradicted)) return true;
+  return name !== null && name.similarity >= MIN_NAME_SIMILARITY;
+}
+
+function buildPickList(assessments: Assessment[]): BoilerMatch {
+  if (assessments.length === 0) return { kind: 'NONE' };
+  return { kind: 'CANDIDATES', candidates: assessments.map(({ boilerModel, reason }) => ({ boilerModel, reason })) };
+}
+
+/**
+ * EXACT needs a GC number or product code that belongs to one model, and nothing else in the reading against it.
+ * A name alone or a near GC number only ever gives CANDIDATES: the wrong boiler is worse than no boiler.
+ */
+export async function matchBoiler(database: AppDatabase, reading: BadgeReading): Promise<BoilerMatch> {
+  const rangeNames = await listRangeNames(database);
+  const evidence = collectMatchEvidence(reading, rangeNames);
+  const boilerModels = await listPossibleModels(database, evidence, rangeNames);
+  const assessments = orderBy(
+    boilerModels.map((boilerModel) => assessCandidate(boilerModel, evidence)).filter(isPlausible),
+    ['score'],
+    ['desc'],
+  );
+
+  const identified = assessments.filter(hasExactEvidence);
+  const undisputed = identified.find((assessment) => isUndisputed(assessment, assessments, evidence));
+  if (!undisputed) {
+    return buildPickList(assessments.filter((entry, index) => index < MAX_CANDIDATE_COUNT || hasExactEvidence(entry)));
+  }
+  // Of several GC numbers on a badge, the boiler's own may be the one that the catalogue lacks.
+  const isOnlyMatch = identified.length === 1 && (evidence.gcNumbers.length <= 1 || undisputed.hasProductCode);
+  return isOnlyMatch ? { kind: 'EXACT', boilerModel: undisputed.boilerModel } : buildPickList(identified);
+}
