@@ -7,6 +7,8 @@ import { fdRuleSchema } from '@/utils/manufacture-date/fd-rule';
 export const catalogueChangesSchema = z.object({
   catalogueVersion: z.int().nonnegative(),
   hasMore: z.boolean(),
+  /** The server never issued the requested version, so this page starts its whole catalogue. */
+  isReset: z.boolean().optional(),
   boilerModels: z.array(boilerModelSchema),
   documents: z.array(catalogueDocumentSchema),
   fdRules: z.array(fdRuleSchema),
