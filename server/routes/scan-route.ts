@@ -1,0 +1,36 @@
+import multipart from '@fastify/multipart';
+import type { FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { BadgeReader } from '@/server/ocr/badge-reader';
+import { BADGE_READ_TIMEOUT_MS } from '@/utils/api/api-client';
+import { errorResponseSchema } from '@/utils/api/error-response';
+import { badgeReadingSchema } from '@/utils/badge/badge-fields';
+import { createPhotoReceiver, type UploadLimits } from './photo-receiver';
+import { createScanError } from './scan-errors';
+
+const DEFAULT_UPLOAD_LIMITS: UploadLimits = { maxBufferedBytes: 128 * 1024 * 1024, timeoutMs: BADGE_READ_TIMEOUT_MS };
+
+const scanRouteSchema = {
+  summary: 'Reads the photo of a data badge in the multipart part "image"',
+  consumes: ['multipart/form-data'],
+  response: { 200: badgeReadingSchema, '4xx': errorResponseSchema, 503: errorResponseSchema },
+};
+
+export function registerScanRoute(
+  app: FastifyInstance,
+  badgeReader: BadgeReader,
+  uploadLimits = DEFAULT_UPLOAD_LIMITS,
+): void {
+  const receivePhoto = createPhotoReceiver(uploadLimits);
+
+  app.register(multipart);
+  app.withTypeProvider<ZodTypeProvider>().post('/scan/badge', { schema: scanRouteSchema }, async (request, reply) => {
+    if (!badgeReader.hasCapacity()) throw createScanError('BUSY');
+    const disconnection = new AbortController();
+    reply.raw.once('close', () => disconnection.abort());
+
+    const result = await badgeReader.readBadge(await receivePhoto(request, reply), disconnection.signal);
+    if (result.kind !== 'OK') throw createScanError(result.kind);
+    return result.reading;
+  });
+}

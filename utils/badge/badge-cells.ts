@@ -1,0 +1,95 @@
+import { minBy } from 'es-toolkit';
+import { findLabels, type LabelKind } from './badge-labels';
+import type { TextBox } from './straighten-lines';
+
+/** A phrase that holds at most one label, at its start. */
+export interface BadgeCell extends TextBox {
+  rowIndex: number;
+  labelKind: LabelKind | null;
+  /** `text` without the label. */
+  value: string;
+}
+
+/** In text heights. It leaves room for a barcode between a label and its value. */
+const MAX_VERTICAL_DISTANCE = 5;
+
+/** Returns the cells in reading order. */
+export function splitIntoCells(rows: TextBox[][]): BadgeCell[] {
+  return rows.flatMap((row, rowIndex) => row.flatMap((box) => splitAtLabels(box, rowIndex)));
+}
+
+function splitAtLabels(box: TextBox, rowIndex: number): BadgeCell[] {
+  const labels = [{ kind: null, startIndex: 0, endIndex: 0 }, ...findLabels(box.text)];
+  const getX = (index: number): number => box.left + ((box.right - box.left) * index) / box.text.length;
+  return labels
+    .map((label, labelIndex) => {
+      const cellEndIndex = labels[labelIndex + 1]?.startIndex ?? box.text.length;
+      return {
+        ...box,
+        rowIndex,
+        left: getX(label.startIndex),
+        right: getX(cellEndIndex),
+        labelKind: label.kind,
+        text: box.text.slice(label.startIndex, cellEndIndex).trim(),
+        value: box.text
+          .slice(label.endIndex, cellEndIndex)
+          .replace(/^[ .,:;#=°-]+/, '')
+          .trim(),
+      };
+    })
+    .filter((cell) => /[a-z0-9]/i.test(cell.text));
+}
+
+export function findRowNeighbor(cells: BadgeCell[], cell: BadgeCell, side: 'left' | 'right'): BadgeCell | undefined {
+  const neighbor = cells[cells.indexOf(cell) + (side === 'left' ? -1 : 1)];
+  return neighbor?.rowIndex === cell.rowIndex ? neighbor : undefined;
+}
+
+export function isSameColumn(first: BadgeCell, second: BadgeCell): boolean {
+  return first.left < second.right && second.left < first.right;
+}
+
+function getVerticalDistance(first: BadgeCell, second: BadgeCell): number {
+  return Math.abs(first.centerY - second.centerY);
+}
+
+export function findColumnNeighbor(
+  cells: BadgeCell[],
+  cell: BadgeCell,
+  side: 'above' | 'below',
+): BadgeCell | undefined {
+  const columnCells = cells.filter(
+    (other) =>
+      (side === 'above' ? other.rowIndex < cell.rowIndex : other.rowIndex > cell.rowIndex) &&
+      isSameColumn(cell, other) &&
+      getVerticalDistance(cell, other) < MAX_VERTICAL_DISTANCE * cell.height,
+  );
+  const nearestRowIndex = minBy(columnCells, (other) => getVerticalDistance(cell, other))?.rowIndex;
+  return minBy(
+    columnCells.filter((other) => other.rowIndex === nearestRowIndex),
+    (other) => Math.abs(other.left - cell.left),
+  );
+}
+
+/** Returns the cells that may hold the value of a label of `kind`, likeliest first. The caller checks the format. */
+export function findValueCells(cells: BadgeCell[], kind: LabelKind): BadgeCell[] {
+  const labelCells = cells.filter((cell) => cell.labelKind === kind);
+  return [...labelCells, ...labelCells.filter(isBareLabel).flatMap((cell) => findAdjacentValueCells(cells, cell))];
+}
+
+/** A bare label may carry a qualifier, as "GC No. (G20)" does, but no number of its own. */
+function isBareLabel(cell: BadgeCell | undefined): boolean {
+  return cell !== undefined && cell.labelKind !== null && !/(?<![G\d])\d{2}/.test(cell.value);
+}
+
+function findAdjacentValueCells(cells: BadgeCell[], labelCell: BadgeCell): BadgeCell[] {
+  const rightCell = findRowNeighbor(cells, labelCell, 'right');
+  const aboveCell = findColumnNeighbor(cells, labelCell, 'above');
+  const belowCell = findColumnNeighbor(cells, labelCell, 'below');
+  const getDistance = (cell?: BadgeCell): number => (cell ? getVerticalDistance(cell, labelCell) : Infinity);
+  const isCaption = getDistance(aboveCell) < Math.min(0.8 * getDistance(belowCell), 2 * labelCell.height);
+  const columnCells = (isCaption ? [aboveCell, belowCell] : [belowCell]).filter(
+    (cell) => cell && !isBareLabel(findRowNeighbor(cells, cell, 'left')),
+  );
+  return [rightCell, ...columnCells].filter((cell): cell is BadgeCell => cell?.labelKind === null);
+}

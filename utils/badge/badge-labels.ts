@@ -1,0 +1,85 @@
+import { buildTolerantPattern } from './ocr-text';
+
+/** 'otherNumber' marks a number that must not be taken for a GC number or a serial number. */
+export type LabelKind = 'gcNumber' | 'serial' | 'fdCode' | 'gasSetting' | 'otherNumber' | 'manufacturer' | 'model';
+
+interface LabelMatch {
+  kind: LabelKind;
+  startIndex: number;
+  endIndex: number;
+}
+
+function matchAnyPhrase(...phrases: string[]): string {
+  return `(?:${phrases.map(buildTolerantPattern).join('|')})`;
+}
+
+function matchWholeWord(pattern: string): string {
+  return `(?<![a-z])(?:${pattern})(?![a-z])`;
+}
+
+const GAP = '[ .,:-]{0,3}';
+/** "Number", "No", "Nr", "N°" and their misreadings. */
+const NUMBER = `${GAP}(?:nu[a-z]{1,3}ers?|nos(?![a-z])|n[o0°]|n[a-z]?(?![a-z]))`;
+const OPTIONAL_SUFFIX = `(?:${NUMBER}|${GAP}(?:code|ref(?:erence)?|id)(?![a-z]))?`;
+/** In "GC NG 47…" the N begins the name of the gas. */
+const GC_SUFFIX = `(?:(?=${GAP}N\\.?G)|${OPTIONAL_SUFFIX})`;
+
+/** Where two labels start at one index, the earlier entry wins. */
+const LABEL_PATTERNS: [LabelKind, string[]][] = [
+  [
+    'gcNumber',
+    [
+      `(?:gas${GAP})?(?:${matchAnyPhrase('council')}|counci)${GC_SUFFIX}`,
+      `(?<![a-z])G${GAP}C(?![a-mo-z])${GC_SUFFIX}`,
+      `G${GAP}C${NUMBER}`,
+      `(?<![a-z0-9])[GC6]${GAP}[CG]${NUMBER}`,
+    ],
+  ],
+  [
+    'serial',
+    [
+      `(?:[s5]er[a-z1]?a[il1]|ser[il1]a|ser[il1]en?(?=${NUMBER})|er[il1]a[il1](?<![a-z]{7}))${OPTIONAL_SUFFIX}`,
+      `(?<![a-z])(?:ser|s|fabr?|unit|works)${GAP}(?:number|n[or°])`,
+      `${matchAnyPhrase('factory', 'production', 'manufacturing', 'appliance', 'boiler')}${GAP}(?:number|no)`,
+      '(?<![a-z])S ?/ ?N(?:o(?![a-z]))?',
+      matchWholeWord('S[.I]?N|matr(?:icola)?'),
+    ],
+  ],
+  ['fdCode', [`(?<![a-z])F\\.?D(?:${GAP}(?:code|no))?(?![a-z]{2})`]],
+  [
+    'gasSetting',
+    [
+      `${matchAnyPhrase('set', 'adjusted', 'regulated', 'configured', 'equipped', 'converted')}${GAP}(?:up ?)?(?:for|to)`,
+      matchAnyPhrase('factory set', 'preset', 'for use with', 'for use on', 'gas type', 'type of gas', 'gas setting'),
+    ],
+  ],
+  [
+    'otherNumber',
+    [
+      `${matchAnyPhrase('product', 'prod', 'art', 'part', 'order', 'item', 'cert')}(?:${NUMBER}|${GAP}(?:code|id))`,
+      matchWholeWord('art|article|part|p/n|order|batch|lot|code|ref|ean|certificate|ce|pin|date') + OPTIONAL_SUFFIX,
+      matchWholeWord('tel|telephone|phone|fax|helpline') + OPTIONAL_SUFFIX,
+    ],
+  ],
+  ['manufacturer', [matchAnyPhrase('manufactured by', 'manufacturer', 'made by'), '^(?:make|brand)(?![a-z])']],
+  [
+    'model',
+    [
+      `(?:(?:boiler|appliance) ?)?${matchAnyPhrase('model')}(?:${GAP}name|${GAP}no\\b| ?/ ?type)?`,
+      '^(?:boiler|appliance|product|trade)(?: ?(?:name|type)|(?![a-z]))',
+      '^(?:type|designation|mod\\.)',
+    ],
+  ],
+];
+
+const LABEL_PATTERN = new RegExp(LABEL_PATTERNS.map(([, patterns]) => `(${patterns.join('|')})`).join('|'), 'gi');
+
+export function findLabels(text: string): LabelMatch[] {
+  return Array.from(text.matchAll(LABEL_PATTERN)).flatMap((match) =>
+    LABEL_PATTERNS.filter((_, index) => match[index + 1] !== undefined).map(([kind]) => ({
+      kind,
+      startIndex: match.index,
+      endIndex: match.index + match[0].length,
+    })),
+  );
+}

@@ -1,0 +1,55 @@
+import { compact, orderBy } from 'es-toolkit';
+import { COMMON_MANUFACTURERS, normalizeManufacturer } from '@/utils/catalogue/manufacturers';
+import { findValueCells, type BadgeCell } from './badge-cells';
+import { findRangeManufacturer } from './boiler-ranges';
+import { buildTolerantPattern, compactText } from './ocr-text';
+
+/** Makes that are printed in several ways, or whose name is also an ordinary word ("mains", "main burner"). */
+const NAME_PATTERN_OVERRIDES: Record<string, string> = {
+  'Worcester Bosch': `${buildTolerantPattern('worcester')}(?:[ ,]*bosch)?(?: ?group)?|b[o0]sch(?: ?group)?`,
+  Main: '^ma[il1]n(?=$| ?(?:heating|combi|eco|system|heat|\\d))',
+};
+
+const NAME_PATTERNS = COMMON_MANUFACTURERS.map((manufacturer) => ({
+  manufacturer,
+  pattern: new RegExp(
+    `(?<![a-z])(?:${NAME_PATTERN_OVERRIDES[manufacturer] ?? buildTolerantPattern(manufacturer)})`,
+    'i',
+  ),
+}));
+
+/** These brands' badges carry the parent company's name and address. */
+const PARENT_BY_BRAND: Record<string, string> = { Potterton: 'Baxi', Main: 'Baxi', 'Glow-worm': 'Vaillant' };
+
+const COMPANY_NAME =
+  /^([a-z][a-z &-]{1,29}?) ?(?:(?:heating|boilers|group|\(?uk\)?) ?){0,3}(?:ltd|limited|gmbh|plc|s\.p\.a)/i;
+
+export function readManufacturer(cells: BadgeCell[]): string | null {
+  const values = orderBy(cells, ['height'], ['desc']).map((cell) => cell.value);
+  const printedNames = values.flatMap((value) =>
+    NAME_PATTERNS.filter(({ pattern }) => pattern.test(value)).map(({ manufacturer }) => manufacturer),
+  );
+  const candidates = compact([...printedNames, readUncommonManufacturer(cells), ...values.map(findRangeManufacturer)]);
+  const [likeliestName = null] = candidates;
+  return candidates.find((name) => PARENT_BY_BRAND[name] === likeliestName) ?? likeliestName;
+}
+
+/** Takes a labelled name, or a company's name that is also printed on its own as a logo. */
+function readUncommonManufacturer(cells: BadgeCell[]): string | null {
+  const logoTexts = compact(cells.map((cell) => COMPANY_NAME.exec(cell.value)?.[1])).filter((companyName) =>
+    cells.some((cell) => compactText(cell.value) === compactText(companyName)),
+  );
+  const labelledNames = findValueCells(cells, 'manufacturer').map(
+    ({ value }) => COMPANY_NAME.exec(value)?.[1] ?? /^[A-Z][A-Za-z-]{2,19}$/.exec(value)?.[0],
+  );
+  const [name] = compact([...logoTexts, ...labelledNames]);
+  return name === undefined ? null : normalizeManufacturer(name);
+}
+
+/** Returns `text` without the name of `manufacturer` at its start. */
+export function removeManufacturer(text: string, manufacturer: string): string {
+  const commonName = NAME_PATTERNS.find((entry) => entry.manufacturer === manufacturer)?.pattern.exec(text)?.[0];
+  const printedName = commonName ?? manufacturer;
+  if (!text.toLowerCase().startsWith(printedName.toLowerCase())) return text;
+  return text.slice(printedName.length).replace(/^[ .,:-]+/, '');
+}

@@ -1,0 +1,65 @@
+import { clamp, maxBy, medianBy } from 'es-toolkit';
+import { findColumnNeighbor, findRowNeighbor, findValueCells, type BadgeCell } from './badge-cells';
+import { findRangeManufacturer } from './boiler-ranges';
+import { removeManufacturer } from './read-manufacturer';
+
+const MAX_NAME_LENGTH = 60;
+const MIN_SCORE = 2.5;
+
+const NOT_A_NAME_PATTERNS = [
+  // Ratings
+  /\d ?(?:m?bar|Hz|MPa|l\/min|kg|°)|\d[.,]\d+ ?kW|2[234]0 ?V|^IP ?[X\d]|^[QP] ?(?:n|m[ai])|PM[SW]|NOx|G ?(?:20|31)\b/i,
+  /input|output|pressure|supply|temp|categor|class\b|weight|rating|protection/i,
+  // Flue types, gas categories and countries of destination
+  /[BC]\d[23]x?\W{0,2}[BC]\d[23]|I ?2H|^GB\b/i,
+  // Long numbers and dates
+  /\d{6}|\d{3} \d{3} \d|\d\d[./-]\d{2,3}[./-]\d\d/,
+  // Addresses and notices
+  /ltd|limited|gmbh|road|street|made ?in|www|must|instruction|install|warning|this|data ?(?:badge|plate)/i,
+  // A description of any boiler
+  /^(?:\W|gas|fired|wall|hung|mounted|high|efficiency|condensing|combination|combi|boilers?|room|sealed|central|heating|group)+$/i,
+];
+
+/** Badges often print the model without a label, so each cell is scored on all the signs of being the name. */
+export function readModel(cells: BadgeCell[], manufacturer: string | null): string | null {
+  const getName = ({ value }: BadgeCell): string =>
+    (manufacturer === null ? value : removeManufacturer(value, manufacturer)).replace(/ ?(?:[;|]|, |[,.:/-]$).*/, '');
+  const labelledCell = findValueCells(cells, 'model').find((cell) => isPlausibleName(getName(cell)));
+  const logoCell = cells.find((cell) => cell.labelKind === null && getName(cell) === '');
+  const medianHeight = medianBy(cells, (cell) => cell.height);
+
+  function scoreCell(cell: BadgeCell): number {
+    const name = getName(cell);
+    const isBesideLogo = logoCell !== undefined && Math.abs(cell.rowIndex - logoCell.rowIndex) <= 1;
+    const followsManufacturer = !cell.value.startsWith(name);
+    return (
+      (findRangeManufacturer(name) === null ? 0 : 3) +
+      (cell === labelledCell ? 2.5 : 0) +
+      (isBesideLogo || followsManufacturer ? 1.5 : 0) +
+      (/\d/.test(name) ? 1.5 : 0) +
+      clamp(4 * (cell.height / medianHeight - 1), 0, 1.25)
+    );
+  }
+
+  const candidateCells = cells.filter(
+    (cell) => (cell.labelKind === null || cell.labelKind === 'model') && isPlausibleName(getName(cell)),
+  );
+  const nameCell = maxBy(candidateCells, scoreCell);
+  if (!nameCell || !(scoreCell(nameCell) >= MIN_SCORE)) return null;
+  const sizeCell = /\d/.test(getName(nameCell)) ? undefined : findContinuation(cells, nameCell);
+  return sizeCell ? `${getName(nameCell)} ${sizeCell.value}` : getName(nameCell);
+}
+
+function isPlausibleName(text: string): boolean {
+  return (
+    text.length >= 3 && text.length <= MAX_NAME_LENGTH && !NOT_A_NAME_PATTERNS.some((pattern) => pattern.test(text))
+  );
+}
+
+/** Finds the size of a model whose range name is printed on its own. */
+function findContinuation(cells: BadgeCell[], nameCell: BadgeCell): BadgeCell | undefined {
+  return [findRowNeighbor(cells, nameCell, 'right'), findColumnNeighbor(cells, nameCell, 'below')].find(
+    (cell) =>
+      cell?.labelKind === null && /\d/.test(cell.value) && (cell.value.length < 3 || isPlausibleName(cell.value)),
+  );
+}
