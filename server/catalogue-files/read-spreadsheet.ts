@@ -93,6 +93,7 @@ function readRecords<Column extends string>(
   if (repeatedColumn) return { kind: 'REFUSED', reason: `the header has two columns for "${repeatedColumn}"` };
 
   const columns = Object.keys(format.aliasesByColumn) as Column[];
+  const columnIndexes = columns.map((column) => headerColumns.indexOf(column));
   const ignoredHeadings = headings.filter((heading, index) => heading !== '' && !headerColumns[index]);
   const spreadsheet: Spreadsheet<Column> = { kind: 'READ', records: [], skippedRows: [], ignoredHeadings };
   for (const [index, row] of dataRows.entries()) {
@@ -102,7 +103,7 @@ function readRecords<Column extends string>(
     if (reason) {
       spreadsheet.skippedRows.push({ lineNumber, reason });
     } else {
-      const cells = columns.map((column) => row[headerColumns.indexOf(column)] ?? '');
+      const cells = columnIndexes.map((columnIndex) => row[columnIndex] ?? '');
       spreadsheet.records.push({ lineNumber, cells: zipObject(columns, cells) });
     }
   }

@@ -11,5 +11,5 @@ export interface SeedCatalogue {
 
 /** `npm run catalogue:build` has validated every row, so none is validated at launch. */
 export function getSeedCatalogue(): SeedCatalogue {
-  return seedCatalogue as SeedCatalogue;
+  return seedCatalogue;
 }
