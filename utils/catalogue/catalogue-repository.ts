@@ -11,8 +11,6 @@ import { buildSearchColumns, getManufacturerRank } from './search-columns';
 /** Keeps a statement under SQLite's parameter limit, and its compilation too short to drop a frame. */
 const ROWS_PER_STATEMENT = 250;
 
-type UpsertOptions = Pick<BoilerModelRow, 'isBundled'>;
-
 interface TimestampedRow {
   id: string;
   updatedAt: string;
@@ -71,18 +69,13 @@ async function replaceProductCodes(database: AppDatabase, boilerModels: BoilerMo
   if (rows.length > 0) await database.replaceInto('productCodes').values(rows).execute();
 }
 
-/** A stored model with a later updatedAt is kept, unless it is bundled or hidden. */
-export async function upsertBoilerModels(
-  database: AppDatabase,
-  boilerModels: BoilerModel[],
-  { isBundled }: UpsertOptions = { isBundled: 0 },
-): Promise<void> {
+/** A stored model with a later updatedAt is kept, unless it is hidden. */
+export async function upsertBoilerModels(database: AppDatabase, boilerModels: BoilerModel[]): Promise<void> {
   for (const batch of chunk(boilerModels, ROWS_PER_STATEMENT)) {
     const storedRows = await database
       .selectFrom('visibleBoilerModels')
       .select(['id', 'updatedAt'])
       .where('id', 'in', getIds(batch))
-      .where('isBundled', '=', 0)
       .execute();
     const newerModels = omitOutdatedRows(batch, storedRows);
     if (newerModels.length === 0) continue;
@@ -91,7 +84,6 @@ export async function upsertBoilerModels(
       ...boilerModel,
       ...buildSearchColumns(boilerModel),
       barcodeCodes: JSON.stringify(boilerModel.barcodeCodes),
-      isBundled,
       isHidden: 0,
     }));
     await database.replaceInto('boilerModels').values(rows).execute();
@@ -99,19 +91,11 @@ export async function upsertBoilerModels(
   }
 }
 
-/** A stored rule with a later updatedAt is kept, unless it is bundled. */
-export async function upsertFdRules(
-  database: AppDatabase,
-  fdRules: FdRule[],
-  { isBundled }: UpsertOptions = { isBundled: 0 },
-): Promise<void> {
-  const storedRows = await database
-    .selectFrom('fdRules')
-    .select(['id', 'updatedAt'])
-    .where('isBundled', '=', 0)
-    .execute();
+/** A stored rule with a later updatedAt is kept. */
+export async function upsertFdRules(database: AppDatabase, fdRules: FdRule[]): Promise<void> {
+  const storedRows = await database.selectFrom('fdRules').select(['id', 'updatedAt']).execute();
   for (const fdRule of omitOutdatedRows(fdRules, storedRows)) {
-    const row = { id: fdRule.id, ruleJson: JSON.stringify(fdRule), updatedAt: fdRule.updatedAt, isBundled };
+    const row = { id: fdRule.id, ruleJson: JSON.stringify(fdRule), updatedAt: fdRule.updatedAt };
     await database.replaceInto('fdRules').values(row).execute();
   }
 }

@@ -13,8 +13,8 @@ const BRACKETED_ELEMENT = /\((\d{2,4})\)([^(]*)/g;
 /** `https://example.com/01/05012345678900/21/AB123?240=7733600373` */
 const DIGITAL_LINK_ELEMENT = /[/?&](\d{2,4})[/=]([^/?&#]*)/g;
 const DIGITAL_LINK_START = /\/01\/\d{8,14}(?!\d)/;
-/** In a scanned element string, a GTIN and a date have a fixed length; other values end at a group separator. */
-const SCANNED_ELEMENT = /\x1d?(?:(01)(\d{14})|(1[1-7])(\d{6})|(10|2[12]|24[01]|25[01]|422|9\d)([^\x1d]+))/gy;
+/** In a scanned element string, a GTIN, date and weight have a fixed length; other values end at a group separator. */
+const SCANNED_ELEMENT = /\x1d?(?:(01)(\d{14})|(1[1-7]|3[1-6]\d\d)(\d{6})|(10|2[12]|24[01]|25[01]|422|9\d)([^\x1d]+))/gy;
 /** Some scanners put the symbology in front: `]C1`, `]d2`, `]Q3`. */
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z]\d/;
 

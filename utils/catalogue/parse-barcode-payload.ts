@@ -9,7 +9,7 @@ const URL_HOST = /^https?:\/\/([^/?#]*)/i;
 const WORD = /[A-Za-z\d][A-Za-z\d-]*/g;
 /** `?sn=AB123456`, `/serial/AB123456`, `Serial No: AB123456` */
 const LABELLED_SERIAL = /\b(?:s\/?n|serial(?:[ _-]?(?:number|no|nr))?)[\s.:=/"]{1,4}([A-Z\d-]{6,40})(?![A-Z\d-])/i;
-const PLAIN_SERIAL = /^(?=.*\d{5})[A-Z\d][A-Z\d -]{7,39}$/i;
+const PLAIN_SERIAL = /^(?=.*\d{5})[A-Z\d][A-Z\d -]{7,39}$/;
 /** A maker's 10-digit product number or a GTIN names a model, not a unit. */
 const PRODUCT_NUMBER = /^(\d{10}|\d{12,14})$/;
 

@@ -19,7 +19,6 @@ export const createCatalogueTables = [
     sort_key TEXT NOT NULL,
     joined_name TEXT NOT NULL,
     range_name TEXT NOT NULL,
-    is_bundled INTEGER NOT NULL,
     is_hidden INTEGER NOT NULL
   )`,
   `CREATE INDEX boiler_models_gc_number ON boiler_models (gc_number)`,
@@ -49,8 +48,7 @@ export const createCatalogueTables = [
   `CREATE TABLE fd_rules (
     id TEXT PRIMARY KEY,
     rule_json TEXT NOT NULL,
-    updated_at TEXT NOT NULL,
-    is_bundled INTEGER NOT NULL
+    updated_at TEXT NOT NULL
   )`,
   `CREATE TABLE catalogue_state (
     catalogue_version INTEGER NOT NULL,

@@ -5,8 +5,6 @@ import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
 export interface BoilerModelRow extends Omit<BoilerModel, 'barcodeCodes'>, SearchColumns {
   /** JSON array. */
   barcodeCodes: string;
-  /** 1 for a row from the app's seed catalogue, which any row from the server replaces. */
-  isBundled: 0 | 1;
   /** 1 after the server deleted the model. The row stays, because a user's row may refer to it. */
   isHidden: 0 | 1;
 }
@@ -27,7 +25,7 @@ export interface CatalogueTables {
   /** Each model's barcodeCodes, normalised for look-up. */
   productCodes: { boilerModelId: string; code: string };
   documents: CatalogueDocument;
-  fdRules: { id: string; ruleJson: string; updatedAt: string; isBundled: 0 | 1 };
+  fdRules: { id: string; ruleJson: string; updatedAt: string };
   /** Always exactly one row. */
   catalogueState: CatalogueState;
 }
