@@ -1,0 +1,60 @@
+import path from 'node:path';
+import { groupBy, intersection } from 'es-toolkit';
+import type { ModelIndex } from './model-index';
+import { getTitleAndKind, mergeOverrides, type SourceDocument } from './source-document';
+
+/**
+ * How a file is recognised as a stored document, strongest evidence first. A path alone is not enough: two makes'
+ * directories can each hold a manual.pdf.
+ */
+const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSharedModel: boolean }[] = [
+  // Unchanged.
+  { getKey: ({ contentHash, filePath }) => `${contentHash} ${filePath}`, needsSharedModel: false },
+  // Moved or renamed.
+  { getKey: ({ contentHash }) => contentHash, needsSharedModel: true },
+  // A new edition.
+  {
+    getKey: (document) => `${getTitleAndKind(document).kind} ${path.basename(document.filePath)}`,
+    needsSharedModel: true,
+  },
+];
+
+function hasSharedModel(first: SourceDocument, second: SourceDocument, modelIndex: ModelIndex): boolean {
+  const [firstModels = [], secondModels = []] = [first, second].map(({ links, override }) =>
+    modelIndex.findByLinks([...links, ...(override.links ?? [])]),
+  );
+  return intersection(firstModels, secondModels).length > 0;
+}
+
+/** Pairs each newly read document with the stored one that it replaces, if any. None is replaced twice. */
+export function matchDocuments(
+  newDocuments: SourceDocument[],
+  storedDocuments: SourceDocument[],
+  modelIndex: ModelIndex,
+): Map<SourceDocument, SourceDocument> {
+  const storedByNewDocument = new Map<SourceDocument, SourceDocument>();
+  const unmatchedDocuments = new Set(storedDocuments);
+  for (const { getKey, needsSharedModel } of MATCH_RULES) {
+    const candidatesByKey = groupBy(storedDocuments, getKey);
+    for (const document of newDocuments.filter((newDocument) => !storedByNewDocument.has(newDocument))) {
+      const match = candidatesByKey[getKey(document)]?.find(
+        (candidate) =>
+          unmatchedDocuments.has(candidate) && (!needsSharedModel || hasSharedModel(document, candidate, modelIndex)),
+      );
+      if (!match) continue;
+      storedByNewDocument.set(document, match);
+      unmatchedDocuments.delete(match);
+    }
+  }
+  return storedByNewDocument;
+}
+
+/** Keeps the stored document's id and overrides, and raises its version if the file changed. */
+export function replaceDocument(stored: SourceDocument, replacement: SourceDocument): SourceDocument {
+  return {
+    ...replacement,
+    id: stored.id,
+    version: replacement.contentHash === stored.contentHash ? stored.version : stored.version + 1,
+    override: mergeOverrides(stored.override, replacement.override),
+  };
+}
