@@ -16,12 +16,22 @@ export interface Assessment {
   name: NameComparison | null;
   /** The make or the name that was read is not this model's. */
   isContradicted: boolean;
+  /** The badge is set for a gas that is not this model's. */
+  hasOtherFuel: boolean;
   /** Orders the pick list, highest first. */
   score: number;
 }
 
 /** A fitting name with a near GC number outscores a contradicted exact one: that is how a misread digit looks. */
-const SCORES = { gcNumber: 3, productCode: 3.5, nearGcNumber: 1.5, name: 4, contradiction: -2, wrongYear: -0.3 };
+const SCORES = {
+  gcNumber: 3,
+  productCode: 3.5,
+  nearGcNumber: 1.5,
+  name: 4,
+  contradiction: -2,
+  otherFuel: -1,
+  wrongYear: -0.1,
+};
 
 /** The badges of these makes can name the company that owns them. */
 const OWNER_BY_MANUFACTURER = new Map([
@@ -61,15 +71,17 @@ export function assessCandidate(boilerModel: BoilerModel, evidence: MatchEvidenc
   const hasProductCode = boilerModel.barcodeCodes.some((code) =>
     evidence.productCodes.includes(normalizeProductCode(code)),
   );
-  const name = evidence.nameTokens.length > 0 ? compareModelName(evidence.nameTokens, boilerModel) : null;
+  const name = evidence.name === null ? null : compareModelName(evidence.name, boilerModel);
   const isContradicted = name?.relation === 'DIFFERENT' || isOtherManufacturer(evidence.manufacturer, boilerModel);
+  const hasOtherFuel = evidence.gasType !== null && boilerModel.fuel !== null && boilerModel.fuel !== evidence.gasType;
   const score =
     SCORES.gcNumber * Number(hasGcNumber) +
     SCORES.productCode * Number(hasProductCode) +
     SCORES.nearGcNumber * Number(hasNearGcNumber) +
     SCORES.name * (name?.similarity ?? 0) +
     SCORES.contradiction * Number(isContradicted) +
+    SCORES.otherFuel * Number(hasOtherFuel) +
     SCORES.wrongYear * Number(isOutsideProductionYears(evidence.buildYear, boilerModel));
   const reason = getReason(hasGcNumber, hasProductCode, hasNearGcNumber);
-  return { boilerModel, reason, hasGcNumber, hasProductCode, name, isContradicted, score };
+  return { boilerModel, reason, hasGcNumber, hasProductCode, name, isContradicted, hasOtherFuel, score };
 }

@@ -1,11 +1,10 @@
-import { chunk, sortBy, uniq } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import type { AppDatabase } from '@/utils/database/app-database';
 import type { BoilerModelRow, CatalogueState } from '@/utils/database/tables/catalogue-tables';
 import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
 import type { FdRule } from '@/utils/manufacture-date/fd-rule';
 import type { BoilerModel } from './boiler-model';
 import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
-import { normalizeProductCode } from './product-code';
 import { buildSearchColumns, getManufacturerRank } from './search-columns';
 
 /** Keeps a statement under SQLite's parameter limit, and its compilation too short to drop a frame. */
@@ -34,11 +33,6 @@ export async function listManufacturers(database: AppDatabase): Promise<string[]
   );
 }
 
-export async function listRangeNames(database: AppDatabase): Promise<string[]> {
-  const rows = await database.selectFrom('visibleBoilerModels').select('rangeName').distinct().execute();
-  return rows.map((row) => row.rangeName);
-}
-
 export async function listFdRules(database: AppDatabase): Promise<FdRule[]> {
   const rows = await database.selectFrom('fdRules').select('ruleJson').orderBy('id').execute();
   return rows.map((row) => JSON.parse(row.ruleJson) as FdRule);
@@ -61,14 +55,6 @@ function getIds(rows: TimestampedRow[]): string[] {
   return rows.map((row) => row.id);
 }
 
-async function replaceProductCodes(database: AppDatabase, boilerModels: BoilerModel[]): Promise<void> {
-  const rows = boilerModels.flatMap(({ id, barcodeCodes }) =>
-    uniq(barcodeCodes.map(normalizeProductCode)).map((code) => ({ boilerModelId: id, code })),
-  );
-  await database.deleteFrom('productCodes').where('boilerModelId', 'in', getIds(boilerModels)).execute();
-  if (rows.length > 0) await database.replaceInto('productCodes').values(rows).execute();
-}
-
 /** A stored model with a later updatedAt is kept, unless it is hidden. */
 export async function upsertBoilerModels(database: AppDatabase, boilerModels: BoilerModel[]): Promise<void> {
   for (const batch of chunk(boilerModels, ROWS_PER_STATEMENT)) {
@@ -86,8 +72,9 @@ export async function upsertBoilerModels(database: AppDatabase, boilerModels: Bo
       barcodeCodes: JSON.stringify(boilerModel.barcodeCodes),
       isHidden: 0,
     }));
+    // REPLACE alone would not fire the trigger that deletes the old row's search tokens.
+    await database.deleteFrom('boilerModels').where('id', 'in', getIds(newerModels)).execute();
     await database.replaceInto('boilerModels').values(rows).execute();
-    await replaceProductCodes(database, newerModels);
   }
 }
 

@@ -1,7 +1,8 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
+import { alignNameTokens } from './align-name-tokens';
 import type { BoilerModel } from './boiler-model';
-import { BOILER_TYPES_BY_WORD, FILLER_WORDS, FUEL_BY_WORD, OPTIONAL_MARKS } from './model-name-words';
-import { isNumberToken, isSimilarWord, tokenize } from './tokenize';
+import { BOILER_TYPES_BY_WORD, FACT_WORDS, FUEL_BY_WORD, OPTIONAL_MARKS } from './model-name-words';
+import { isNumberToken, isSimilarWord } from './tokenize';
 
 export interface NameComparison {
   /**
@@ -11,21 +12,17 @@ export interface NameComparison {
   relation: 'SAME' | 'PARTIAL' | 'DIFFERENT';
   /** The share of both names that they have in common, from 0 to 1. */
   similarity: number;
+  /** How many tokens of the name that was read the model does not account for. */
+  unmatchedTokenCount: number;
 }
 
-const DESCRIPTIVE_WORDS = new Set([...FILLER_WORDS, ...FUEL_BY_WORD.keys(), ...BOILER_TYPES_BY_WORD.keys()]);
-const KNOWN_WORDS = [...DESCRIPTIVE_WORDS, ...OPTIONAL_MARKS];
-
-/** Restores dropped spaces: `logiccombi` is logic combi and `124` is 1 24, when `vocabulary` has those tokens. */
-function splitJoinedToken(token: string, vocabulary: string[]): string[] {
-  const head = maxBy(
-    vocabulary.filter((word) => token.startsWith(word)),
-    (word) => word.length,
-  );
-  if (token.length < 3 || head === undefined || head === token) return [token];
-  const tail = splitJoinedToken(token.slice(head.length), vocabulary);
-  return head.length >= 5 || tail.every((word) => vocabulary.includes(word)) ? [head, ...tail] : [token];
-}
+/** As in `C30`, `18s` and `C30P`. */
+const FACT_WORD_BY_LETTER = new Map([
+  ['c', 'combi'],
+  ['s', 'system'],
+  ['r', 'regular'],
+  ['p', 'propane'],
+]);
 
 /** Each of `otherTokens` cancels one of `tokens`. */
 function subtractTokens(tokens: string[], otherTokens: string[]): string[] {
@@ -38,45 +35,39 @@ function subtractTokens(tokens: string[], otherTokens: string[]): string[] {
 }
 
 function getTokenWeight(token: string): number {
-  if (DESCRIPTIVE_WORDS.has(token) || OPTIONAL_MARKS.has(token)) return 0.5;
-  return token.length === 1 ? 1 : 3;
+  if (FACT_WORDS.has(token)) return 0.2;
+  return OPTIONAL_MARKS.has(token) || token.length === 1 ? 1 : 3;
 }
 
-/** Tells whether a fuel or type word that the model's name lacks is false of the model. */
-function contradictsFacts(word: string, { fuel, boilerType }: BoilerModel): boolean {
+/** Tells whether a token names a fuel or a boiler type that is false of the model. */
+function contradictsFacts(token: string, { fuel, boilerType }: BoilerModel): boolean {
+  const word = FACT_WORD_BY_LETTER.get(token) ?? token;
   const wordFuel = FUEL_BY_WORD.get(word);
   if (wordFuel) return fuel !== null && fuel !== wordFuel;
   return boilerType !== null && BOILER_TYPES_BY_WORD.get(word)?.includes(boilerType) === false;
 }
 
-function getRelation(readOnly: string[], catalogueOnly: string[], model: BoilerModel): NameComparison['relation'] {
-  if (readOnly.some((token) => contradictsFacts(token, model))) return 'DIFFERENT';
-
-  const isNamePart = (token: string): boolean => !DESCRIPTIVE_WORDS.has(token);
-  if (readOnly.some(isNamePart) && catalogueOnly.some(isNamePart)) return 'DIFFERENT';
-
-  const isRequired = (token: string): boolean => isNamePart(token) && !OPTIONAL_MARKS.has(token);
-  // A further word on the badge, such as Plus or Max, names another range; letters and digits are its type code.
-  if (readOnly.some((token) => isRequired(token) && !isNumberToken(token) && token.length >= 3)) return 'DIFFERENT';
-  return [...readOnly, ...catalogueOnly].some(isRequired) ? 'PARTIAL' : 'SAME';
+/** The parameters are the tokens that only one of the two names has, without fuel and type words. */
+function getRelation(readTokens: string[], catalogueTokens: string[]): NameComparison['relation'] {
+  if (readTokens.length > 0 && catalogueTokens.length > 0) return 'DIFFERENT';
+  const isRequired = (token: string): boolean => !OPTIONAL_MARKS.has(token);
+  // A further word on the badge, such as Plus or Max, names another range; letters and digits can be its type code.
+  if (readTokens.some((token) => isRequired(token) && !isNumberToken(token) && token.length >= 3)) return 'DIFFERENT';
+  return [...readTokens, ...catalogueTokens].some(isRequired) ? 'PARTIAL' : 'SAME';
 }
 
-/** Compares the tokens of a name, as read from a badge or typed, with a catalogue model. */
-export function compareModelName(nameTokens: string[], boilerModel: BoilerModel): NameComparison {
-  const makeTokens = tokenize(boilerModel.manufacturer);
-  const splitTokens = (tokens: string[], otherTokens: string[]): string[] =>
-    tokens
-      .flatMap((token) => splitJoinedToken(token, [...otherTokens, ...makeTokens, ...KNOWN_WORDS]))
-      .filter((token) => !makeTokens.includes(token) && !FILLER_WORDS.has(token));
-
-  const modelTokens = tokenize(boilerModel.model);
-  const readTokens = splitTokens(nameTokens, modelTokens);
-  const catalogueTokens = splitTokens(modelTokens, readTokens);
-  const readOnly = subtractTokens(readTokens, catalogueTokens);
-  const catalogueOnly = subtractTokens(catalogueTokens, readTokens);
+/** Compares a name, as read from a badge or typed, with a catalogue model. */
+export function compareModelName(readName: string, boilerModel: BoilerModel): NameComparison {
+  const [readTokens, catalogueTokens] = alignNameTokens(readName, boilerModel);
+  const extraTokens = subtractTokens(readTokens, catalogueTokens);
+  const missingTokens = subtractTokens(catalogueTokens, readTokens);
+  const isNamePart = (token: string): boolean => !FACT_WORDS.has(token);
   const totalWeight = sumBy([...readTokens, ...catalogueTokens], getTokenWeight);
   return {
-    relation: getRelation(readOnly, catalogueOnly, boilerModel),
-    similarity: totalWeight === 0 ? 0 : 1 - sumBy([...readOnly, ...catalogueOnly], getTokenWeight) / totalWeight,
+    relation: extraTokens.some((token) => contradictsFacts(token, boilerModel))
+      ? 'DIFFERENT'
+      : getRelation(extraTokens.filter(isNamePart), missingTokens.filter(isNamePart)),
+    similarity: totalWeight === 0 ? 0 : 1 - sumBy([...extraTokens, ...missingTokens], getTokenWeight) / totalWeight,
+    unmatchedTokenCount: extraTokens.filter(isNamePart).length,
   };
 }

@@ -1,12 +1,12 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { compact, orderBy, uniqBy } from 'es-toolkit';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
+import { findRangeManufacturer } from '@/utils/badge/boiler-ranges';
 import type { AppDatabase } from '@/utils/database/app-database';
 import { assessCandidate, isSameManufacturer, type Assessment, type MatchReason } from './assess-candidate';
 import type { BoilerModel } from './boiler-model';
-import { listManufacturers, listRangeNames } from './catalogue-repository';
+import { COMMON_MANUFACTURERS } from './manufacturers';
 import { listModelsByGcNumber, listModelsByProductCode, listModelsBySimilarName } from './match-candidate-repository';
 import { collectMatchEvidence, type MatchEvidence } from './match-evidence';
-import { isSimilarWord } from './tokenize';
 
 const MAX_CANDIDATE_COUNT = 10;
 const MIN_NAME_SIMILARITY = 0.4;
@@ -22,24 +22,15 @@ export type BoilerMatch =
   | { kind: 'CANDIDATES'; candidates: MatchCandidate[] }
   | { kind: 'NONE' };
 
-async function listPossibleModels(
-  database: AppDatabase,
-  evidence: MatchEvidence,
-  rangeNames: string[],
-): Promise<BoilerModel[]> {
-  const { manufacturer, nameTokens, gcNumbers, nearGcNumbers, productCodes } = evidence;
-  const joinedName = nameTokens.join('');
-  const nameQuery = {
-    joinedName,
-    manufacturers: (await listManufacturers(database)).filter(
-      (name) => manufacturer !== null && isSameManufacturer(manufacturer, name),
-    ),
-    rangeNames: rangeNames.filter(
-      (name) => joinedName.includes(name) || nameTokens.some((token) => isSimilarWord(token, name)),
-    ),
-  };
+async function listPossibleModels(database: AppDatabase, evidence: MatchEvidence): Promise<BoilerModel[]> {
+  const { manufacturer, name, gcNumbers, nearGcNumbers, productCodes } = evidence;
+  const manufacturers = compact([
+    manufacturer,
+    manufacturer && COMMON_MANUFACTURERS.find((commonName) => isSameManufacturer(manufacturer, commonName)),
+    name && findRangeManufacturer(name),
+  ]);
   const boilerModels = [
-    ...(await listModelsBySimilarName(database, nameQuery)),
+    ...(await listModelsBySimilarName(database, name ?? '', manufacturers)),
     ...(await listModelsByGcNumber(database, [...gcNumbers, ...nearGcNumbers])),
     ...(await listModelsByProductCode(database, productCodes)),
   ];
@@ -52,14 +43,15 @@ function hasExactEvidence({ hasGcNumber, hasProductCode }: Assessment): boolean 
 
 /** Tells whether the name suggests that the code which led to `identified` was misread from `rival`'s badge. */
 function isBetterNamed(rival: Assessment, identified: Assessment): boolean {
-  if (rival.isContradicted || rival.name?.relation !== 'SAME' || identified.name === null) return false;
-  if (identified.name.relation === 'PARTIAL') return true;
-  return rival.reason === 'NEAR_GC_NUMBER' && rival.name.similarity > identified.name.similarity;
+  if (rival.isContradicted || rival.name === null || identified.name === null) return false;
+  if (rival.name.unmatchedTokenCount < identified.name.unmatchedTokenCount) return true;
+  const isCloser = rival.name.relation === 'SAME' && rival.name.similarity > identified.name.similarity;
+  return isCloser && (identified.name.relation === 'PARTIAL' || rival.reason === 'NEAR_GC_NUMBER');
 }
 
 function isUndisputed(identified: Assessment, assessments: Assessment[], { gcNumbers }: MatchEvidence): boolean {
   const hasOtherGcNumber = gcNumbers.length > 0 && identified.boilerModel.gcNumber !== null && !identified.hasGcNumber;
-  if (identified.isContradicted || hasOtherGcNumber) return false;
+  if (identified.isContradicted || identified.hasOtherFuel || hasOtherGcNumber) return false;
   const isIdentifiedTwice = identified.hasGcNumber && identified.hasProductCode;
   return isIdentifiedTwice || !assessments.some((rival) => isBetterNamed(rival, identified));
 }
@@ -80,9 +72,8 @@ function buildPickList(assessments: Assessment[]): BoilerMatch {
  * A name alone or a near GC number only ever gives CANDIDATES: the wrong boiler is worse than no boiler.
  */
 export async function matchBoiler(database: AppDatabase, reading: BadgeReading): Promise<BoilerMatch> {
-  const rangeNames = await listRangeNames(database);
-  const evidence = collectMatchEvidence(reading, rangeNames);
-  const boilerModels = await listPossibleModels(database, evidence, rangeNames);
+  const evidence = collectMatchEvidence(reading);
+  const boilerModels = await listPossibleModels(database, evidence);
   const assessments = orderBy(
     boilerModels.map((boilerModel) => assessCandidate(boilerModel, evidence)).filter(isPlausible),
     ['score'],
@@ -94,7 +85,6 @@ export async function matchBoiler(database: AppDatabase, reading: BadgeReading):
   if (!undisputed) {
     return buildPickList(assessments.filter((entry, index) => index < MAX_CANDIDATE_COUNT || hasExactEvidence(entry)));
   }
-  // Of several GC numbers on a badge, the boiler's own may be the one that the catalogue lacks.
-  const isOnlyMatch = identified.length === 1 && (evidence.gcNumbers.length <= 1 || undisputed.hasProductCode);
+  const isOnlyMatch = identified.length === 1 && (evidence.isGcNumberCertain || undisputed.hasProductCode);
   return isOnlyMatch ? { kind: 'EXACT', boilerModel: undisputed.boilerModel } : buildPickList(identified);
 }

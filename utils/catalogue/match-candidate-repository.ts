@@ -1,18 +1,14 @@
-import { uniq, windowed } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { AppDatabase } from '@/utils/database/app-database';
 import type { BoilerModel } from './boiler-model';
 import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
+import { formatProductCodeToken } from './search-columns';
+import { containsAnyText, countContainedTexts, hasAnyToken, listTrigrams, listWholeNumbers } from './search-sql';
+import { tokenize } from './tokenize';
+import { expandTypeCodes } from './type-codes';
 
 const MAX_SIMILAR_NAME_COUNT = 40;
-
-export interface NameQuery {
-  /** The name's tokens without separators. */
-  joinedName: string;
-  /** Only models of these makes or in these ranges are compared. */
-  manufacturers: string[];
-  rangeNames: string[];
-}
 
 export async function listModelsByGcNumber(database: AppDatabase, gcNumbers: string[]): Promise<BoilerModel[]> {
   const rows = await database
@@ -28,22 +24,44 @@ export async function listModelsByProductCode(database: AppDatabase, productCode
   const rows = await database
     .selectFrom('visibleBoilerModels')
     .select(BOILER_MODEL_COLUMNS)
-    .where('id', 'in', database.selectFrom('productCodes').select('boilerModelId').where('code', 'in', productCodes))
+    .where(hasAnyToken(productCodes.map(formatProductCodeToken)))
     .execute();
   return rows.map(parseBoilerModelRow);
 }
 
-/** Returns the models whose names share the most three-character runs with the name, whatever its spacing. */
-export async function listModelsBySimilarName(database: AppDatabase, query: NameQuery): Promise<BoilerModel[]> {
-  const trigrams = uniq(windowed([...query.joinedName], 3).map((characters) => characters.join('')));
-  if (trigrams.length === 0) return [];
+/** Any start of a word can be a range name when spaces were dropped: `logiccombi` holds logic. */
+function listPossibleRangeNames(tokens: string[]): string[] {
+  return tokens.flatMap((_token, index) => {
+    const text = tokens.slice(index, index + 2).join('');
+    return range(text.length).map((lastIndex) => text.slice(0, lastIndex + 1));
+  });
+}
 
-  const trigramMatches = trigrams.map((trigram) => sql`(instr(joined_name, ${trigram}) > 0)`);
+/**
+ * Returns the models that are spelt most like `name`, whatever its spacing. It compares only the models of a range that
+ * `name` mentions, and the models of `manufacturers` that share a number with it.
+ */
+export async function listModelsBySimilarName(
+  database: AppDatabase,
+  name: string,
+  manufacturers: string[],
+): Promise<BoilerModel[]> {
+  const tokens = tokenize(expandTypeCodes(name));
+  const numbers = listWholeNumbers(tokens);
+  const trigrams = listTrigrams(tokens.join(''));
+  const trigramCount = countContainedTexts('joined_name', trigrams);
+  const numberCount = countContainedTexts('search_text', numbers);
   const rows = await database
     .selectFrom('visibleBoilerModels')
     .select(BOILER_MODEL_COLUMNS)
-    .where((where) => where('manufacturer', 'in', query.manufacturers).or('rangeName', 'in', query.rangeNames))
-    .orderBy(sql`(${sql.join(trigramMatches, sql` + `)}) * 1.0 / (length(joined_name) + ${trigrams.length})`, 'desc')
+    .where((where) =>
+      where.or([
+        where('rangeName', 'in', listPossibleRangeNames(tokens)),
+        where('manufacturer', 'in', manufacturers).and(containsAnyText('search_text', numbers)),
+      ]),
+    )
+    // A size is too short to have trigrams of its own, so each shared number counts as three.
+    .orderBy(sql`(${trigramCount} + 3 * ${numberCount}) / (length(joined_name) + ${trigrams.length})`, 'desc')
     .orderBy('sortKey')
     .limit(MAX_SIMILAR_NAME_COUNT)
     .execute();

@@ -1,24 +1,34 @@
-import { compact, range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
+import { findRangeManufacturer } from '@/utils/badge/boiler-ranges';
+import { repairDigits } from '@/utils/badge/ocr-text';
+import { parseGasSetting } from '@/utils/badge/read-gas-setting';
 import { parseSerialNumber } from '@/utils/manufacture-date/serial-number';
-import { findGcNumbers, parseGcNumber } from './gc-number';
+import type { GasType } from './boiler-model';
+import { findGcNumbers, matchGcNumberFormat } from './gc-number';
 import { normalizeManufacturer } from './manufacturers';
-import { BOILER_TYPES_BY_WORD } from './model-name-words';
+import { WORD_BY_ABBREVIATION } from './model-name-words';
 import { findProductCodes } from './product-code';
-import { tokenize } from './tokenize';
+import { VAILLANT_TYPE_CODE } from './type-codes';
 
 /** Text past these lengths, which no badge reaches, is ignored. */
 const MAX_FIELD_LENGTH = 100;
 const MAX_RAW_TEXT_LENGTH = 5000;
 
+/** The end of a line, column or barcode field; a URL's slash; the label of a GC or serial number; a long number. */
+const NAME_BOUNDARY = /[\n\t;|,:"=&?]| {2}|\/(?!\d\b)|\b(?:G\.?C|serial|s\/?n)\b|\d{5,}|4[147]\W\d{3}\W\d\d/i;
+
 /** What a reading says about its boiler, in the forms that the catalogue is compared with. */
 export interface MatchEvidence {
   manufacturer: string | null;
-  nameTokens: string[];
+  name: string | null;
   gcNumbers: string[];
-  /** The GC numbers that differ from one that was read by one wrong or missing digit. */
+  /** The field holds exactly one. A number left in rawText may be another gas's, or no GC number at all. */
+  isGcNumberCertain: boolean;
+  /** The GC numbers that one wrong or missing digit turns into the one that was read. */
   nearGcNumbers: string[];
   productCodes: string[];
+  gasType: GasType | null;
   /** The year in the serial number. */
   buildYear: number | null;
 }
@@ -30,49 +40,47 @@ function listNearGcNumbers(text: string): string[] {
   const variants = range(7).flatMap((index) =>
     range(10).map((digit) => digits.slice(0, index) + digit + digits.slice(index + replacedDigitCount)),
   );
-  return compact(variants.map(parseGcNumber));
+  return matchGcNumberFormat(variants.join(',')).map((match) => match.gcNumber);
 }
 
-/** Returns the first line that names a range, from that word on. */
-function findNameTokens(rawText: string, rangeNames: string[]): string[] {
-  const distinctiveNames = rangeNames.filter((name) => /^[a-z]{4}/.test(name) && !BOILER_TYPES_BY_WORD.has(name));
-  for (const line of rawText.split('\n')) {
-    const tokens = tokenize(line.slice(0, MAX_FIELD_LENGTH));
-    const startIndex = tokens.findIndex((token, index) => {
-      const text = token + (tokens[index + 1] ?? '');
-      return distinctiveNames.some((name) => text.startsWith(name));
-    });
-    if (startIndex !== -1) return tokens.slice(startIndex);
-  }
-  return [];
+/** Returns the first part of the text that names a known range and a size. */
+function findName(rawText: string): string | null {
+  const parts = rawText.split(NAME_BOUNDARY);
+  return readField(parts.find((part) => /\d/.test(part) && findRangeManufacturer(part) !== null) ?? null);
 }
 
-function readField(value: string | null): string {
-  return (value ?? '').trim().slice(0, MAX_FIELD_LENGTH);
+function readField(value: string | null): string | null {
+  return value?.trim().slice(0, MAX_FIELD_LENGTH) || null;
 }
 
-/** `rawText` fills in for an empty field. `rangeNames` are the catalogue's, and show which line holds the name. */
-export function collectMatchEvidence(reading: BadgeReading, rangeNames: string[]): MatchEvidence {
+/** A GC number that the text lacks is the engineer's correction, which the misread text must not contradict. */
+function readUncorrectedText({ rawText, gcNumber }: BadgeReading): string {
+  const text = rawText.slice(0, MAX_RAW_TEXT_LENGTH);
+  const [fieldGcNumber = ''] = findGcNumbers(readField(gcNumber) ?? '');
+  return repairDigits(text).replace(/\D/g, '').includes(fieldGcNumber.replaceAll('-', '')) ? text : '';
+}
+
+/** `rawText` only fills in for what the fields leave out. */
+export function collectMatchEvidence(reading: BadgeReading): MatchEvidence {
   const manufacturer = readField(reading.manufacturer);
   const model = readField(reading.model);
-  const gcText = readField(reading.gcNumber);
-  const serial = readField(reading.serial);
-  const fieldGcNumbers = findGcNumbers(gcText);
+  const gcField = readField(reading.gcNumber);
+  const serial = readField(reading.serial) ?? '';
+  const rawText = readUncorrectedText(reading);
 
-  // A GC number that the text lacks is the engineer's correction, which the misread text must not contradict.
-  const recognizedText = reading.rawText.slice(0, MAX_RAW_TEXT_LENGTH);
-  const textGcNumbers = findGcNumbers(recognizedText);
-  const rawText = fieldGcNumbers.every((gcNumber) => textGcNumbers.includes(gcNumber)) ? recognizedText : '';
-
-  const gcNumbers = gcText ? fieldGcNumbers : textGcNumbers;
+  const gcNumbers = findGcNumbers(gcField ?? rawText);
   const serialParts = parseSerialNumber(serial);
   const hasSerialProductCode = serialParts !== null && 'productCode' in serialParts;
+  const isOnlyTypeCode = model?.search(VAILLANT_TYPE_CODE) === 0 && findRangeManufacturer(model) === null;
   return {
-    manufacturer: manufacturer ? normalizeManufacturer(manufacturer) : null,
-    nameTokens: model ? tokenize(model) : findNameTokens(rawText, rangeNames),
+    manufacturer:
+      manufacturer && normalizeManufacturer(WORD_BY_ABBREVIATION.get(manufacturer.toLowerCase()) ?? manufacturer),
+    name: model === null || isOnlyTypeCode ? findName(rawText) : model,
     gcNumbers,
-    nearGcNumbers: uniq((gcNumbers.length > 0 ? gcNumbers.slice(0, 4) : [gcText]).flatMap(listNearGcNumbers)),
+    isGcNumberCertain: gcField !== null && gcNumbers.length === 1,
+    nearGcNumbers: listNearGcNumbers(gcNumbers[0] ?? gcField ?? ''),
     productCodes: [...findProductCodes(serial), ...(hasSerialProductCode ? [] : findProductCodes(rawText))],
+    gasType: parseGasSetting(rawText),
     buildYear: serialParts && 'year' in serialParts ? serialParts.year : null,
   };
 }

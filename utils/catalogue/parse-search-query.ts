@@ -1,7 +1,16 @@
 import { compact } from 'es-toolkit';
 import type { BoilerType, GasType } from './boiler-model';
-import { BOILER_TYPES_BY_WORD, FILLER_WORDS, FUEL_BY_WORD } from './model-name-words';
+import {
+  BOILER_TYPES_BY_WORD,
+  FACT_WORDS,
+  FILLER_WORDS,
+  FUEL_BY_WORD,
+  OPTIONAL_MARKS,
+  WORD_BY_ABBREVIATION,
+} from './model-name-words';
+import { formatGcToken } from './search-columns';
 import { joinAdjacentWords, tokenize } from './tokenize';
+import { expandTypeCodes, VAILLANT_TYPE_CODE } from './type-codes';
 
 /** A row matches a term through any one of these. */
 export interface SearchTerm {
@@ -12,12 +21,7 @@ export interface SearchTerm {
   boilerTypes?: BoilerType[];
 }
 
-const WORD_BY_ABBREVIATION = new Map([
-  ['wb', 'worcester'],
-  ['gw', 'glowworm'],
-  ['jnr', 'junior'],
-  ['jr', 'junior'],
-]);
+const WORDS_OUTSIDE_NAMES = [...FACT_WORDS, ...FILLER_WORDS];
 
 const GC_LABEL = /\b(?:g\.? ?c\.?|gas council) ?(?:number|no|n)?[\s.:#-]*(?=4|$)/gi;
 /** The start of a GC number, with or without separators: `47 3`, `47-311`, `4731192`. */
@@ -34,8 +38,7 @@ function parseWords(text: string): SearchTerm[] {
 
 /** `418` starts a GC number and is also a size, so each group of digits matches either way. */
 function parseGcPrefix(text: string): SearchTerm[] {
-  const tokens = tokenize(text);
-  return tokens.map((token) => ({ token, prefixes: [`#${tokens.join('')}`, token] }));
+  return tokenize(text).map((token) => ({ token, prefixes: [formatGcToken(text), token] }));
 }
 
 /** Returns the terms that a row must all match, in the order typed. */
@@ -46,4 +49,19 @@ export function parseSearchQuery(query: string): SearchTerm[] {
     .flatMap((part, index) => (index % 2 === 1 ? parseGcPrefix(part) : parseWords(part)));
   const significantTerms = terms.filter((term) => !FILLER_WORDS.has(term.token));
   return significantTerms.length > 0 ? significantTerms : terms;
+}
+
+/**
+ * Removes what a badge prints and the catalogue may not (type codes, `ErP`, `HE`), and a last word that is on its way
+ * to being `lpg`, `combi` or the like. Returns `query` itself when there is nothing to remove, or nothing would remain.
+ */
+export function simplifyQuery(query: string): string {
+  const tokens = tokenize(expandTypeCodes(query.replace(VAILLANT_TYPE_CODE, ' ')));
+  const lastToken = tokens.at(-1) ?? '';
+  const isUnfinished =
+    !WORDS_OUTSIDE_NAMES.includes(lastToken) && WORDS_OUTSIDE_NAMES.some((word) => word.startsWith(lastToken));
+  const simplifiedQuery = (isUnfinished ? tokens.slice(0, -1) : tokens)
+    .filter((token) => !OPTIONAL_MARKS.has(token))
+    .join(' ');
+  return simplifiedQuery === '' || simplifiedQuery === tokenize(query).join(' ') ? query : simplifiedQuery;
 }

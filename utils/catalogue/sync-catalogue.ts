@@ -66,7 +66,8 @@ async function replaceCatalogue(
 }
 
 /** Only a last page may repeat `sinceVersion`: any other would be requested for ever. */
-function isNextPage({ catalogueVersion, hasMore }: CatalogueChanges, sinceVersion: number): boolean {
+function isNextPage({ catalogueVersion, hasMore, isReset }: CatalogueChanges, sinceVersion: number): boolean {
+  if (isReset) return false;
   return hasMore ? catalogueVersion > sinceVersion : catalogueVersion >= sinceVersion;
 }
 
@@ -82,7 +83,8 @@ export async function syncCatalogue(
     const response = await apiClient.getCatalogueChanges(sinceVersion);
     if (response.kind !== 'OK') return response;
     const page = response.data;
-    if (page.catalogueVersion < sinceVersion) return replaceCatalogue(database, apiClient, getNowMs, page);
+    const isReset = page.isReset ?? page.catalogueVersion < sinceVersion;
+    if (isReset) return replaceCatalogue(database, apiClient, getNowMs, page);
     if (!isNextPage(page, sinceVersion)) return { kind: 'INVALID_RESPONSE' };
 
     await database.transaction().execute((transaction) => applyPage(transaction, page, getNowMs()));

@@ -100,7 +100,13 @@ describe('with matchBoiler', () => {
 
   beforeAll(async () => {
     database = await createCatalogueDatabase([
-      { id: 'worcester', manufacturer: 'Worcester Bosch', gcNumber: '47-311-92', barcodeCodes: ['7700000001'] },
+      {
+        id: 'worcester',
+        manufacturer: 'Worcester Bosch',
+        model: 'Greenstar 30Si',
+        gcNumber: '47-311-92',
+        barcodeCodes: ['7700000001'],
+      },
       { id: 'vaillant', manufacturer: 'Vaillant', barcodeCodes: ['0010002725'] },
       { id: 'ean', barcodeCodes: ['5012345678900', '0012345678905'] },
       { id: 'operator', barcodeCodes: ['TM-COMBI-30', '3.033117'] },
@@ -109,6 +115,7 @@ describe('with matchBoiler', () => {
 
   test.each([
     ['47-311-92', 'worcester'],
+    ['Worcester Greenstar 30Si GC 47-311-92 S/N 12345678', 'worcester'],
     ['7700000001', 'worcester'],
     ['7 700 000 001', 'worcester'],
     ['51408600025537700000001', 'worcester'],

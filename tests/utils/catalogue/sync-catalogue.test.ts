@@ -215,7 +215,7 @@ describe('a failed sync', () => {
   });
 });
 
-describe("a server whose version is below the phone's", () => {
+describe('a server restored to an earlier version', () => {
   const restoredModel = buildBoilerModel({ id: 'a', model: 'a restored', updatedAt: EARLIER });
   const firstPage = { catalogueVersion: 5, hasMore: true, boilerModels: [restoredModel] };
   const lastPage = { catalogueVersion: 9, boilerModels: buildModels('c') };
@@ -246,6 +246,12 @@ describe("a server whose version is below the phone's", () => {
     await syncWithServer({ 100: firstPage, 5: lastPage });
 
     expect(await syncWithServer({ 9: { catalogueVersion: 9 } })).toEqual({ kind: 'SYNCED', changedRowCount: 0 });
+  });
+
+  test('is also recognised by isReset, once its version has passed the phone', async () => {
+    await syncWithServer({ 100: { ...lastPage, catalogueVersion: 200, isReset: true } });
+
+    expect(await listSearchableIds()).toEqual(['c']);
   });
 
   test('changes nothing until its last page arrives', async () => {

@@ -1,6 +1,12 @@
+/** SQLite splits text only as JSON. No token holds a character that JSON escapes. */
+function splitAtSpaces(column: string): string {
+  return `json_each('["' || replace(trim(${column}), ' ', '","') || '"]')`;
+}
+
 export const createCatalogueTables = [
   `CREATE TABLE boiler_models (
-    id TEXT PRIMARY KEY,
+    row_id INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
     manufacturer TEXT NOT NULL,
     model TEXT NOT NULL,
     gc_number TEXT,
@@ -22,16 +28,22 @@ export const createCatalogueTables = [
     is_hidden INTEGER NOT NULL
   )`,
   `CREATE INDEX boiler_models_gc_number ON boiler_models (gc_number)`,
-  `CREATE INDEX boiler_models_sort_key ON boiler_models (sort_key) WHERE is_hidden = 0`,
-  `CREATE INDEX boiler_models_manufacturer ON boiler_models (manufacturer) WHERE is_hidden = 0`,
-  `CREATE INDEX boiler_models_range_name ON boiler_models (range_name) WHERE is_hidden = 0`,
+  `CREATE INDEX boiler_models_sort_key ON boiler_models (sort_key)`,
+  `CREATE INDEX boiler_models_manufacturer ON boiler_models (manufacturer, is_hidden)`,
+  `CREATE INDEX boiler_models_range_name ON boiler_models (range_name, is_hidden)`,
   `CREATE VIEW visible_boiler_models AS SELECT * FROM boiler_models WHERE is_hidden = 0`,
-  `CREATE TABLE product_codes (
-    boiler_model_id TEXT NOT NULL,
-    code TEXT NOT NULL,
-    PRIMARY KEY (boiler_model_id, code)
+  `CREATE TABLE search_tokens (
+    token TEXT NOT NULL,
+    model_row_id INTEGER NOT NULL,
+    PRIMARY KEY (token, model_row_id)
   ) WITHOUT ROWID`,
-  `CREATE INDEX product_codes_code ON product_codes (code)`,
+  `CREATE TRIGGER insert_search_tokens AFTER INSERT ON boiler_models BEGIN
+    INSERT INTO search_tokens SELECT DISTINCT value, new.row_id FROM ${splitAtSpaces('new.search_text')};
+  END`,
+  `CREATE TRIGGER delete_search_tokens AFTER DELETE ON boiler_models BEGIN
+    DELETE FROM search_tokens
+    WHERE model_row_id = old.row_id AND token IN (SELECT value FROM ${splitAtSpaces('old.search_text')});
+  END`,
   `CREATE TABLE documents (
     id TEXT PRIMARY KEY,
     boiler_model_id TEXT NOT NULL,

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import type { SearchColumns } from '@/utils/catalogue/search-columns';
 import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
@@ -19,11 +20,11 @@ export interface CatalogueState {
 
 /** These tables hold only what a sync can rebuild. */
 export interface CatalogueTables {
-  boilerModels: BoilerModelRow;
+  boilerModels: BoilerModelRow & { rowId: Generated<number> };
   /** A view of the boilerModels that are not hidden. */
-  visibleBoilerModels: BoilerModelRow;
-  /** Each model's barcodeCodes, normalised for look-up. */
-  productCodes: { boilerModelId: string; code: string };
+  visibleBoilerModels: CatalogueTables['boilerModels'];
+  /** The inverted index of searchText, which triggers keep up to date. */
+  searchTokens: { token: string; modelRowId: number };
   documents: CatalogueDocument;
   fdRules: { id: string; ruleJson: string; updatedAt: string };
   /** Always exactly one row. */
