@@ -1,8 +1,9 @@
 import { omit } from 'es-toolkit';
 import type { ServerDatabase } from '@/server/database/server-database';
 import type { CatalogueChanges } from '@/utils/api/catalogue-changes';
+import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
 import { changeCatalogue } from './change-catalogue';
-import { replaceSourceModels, saveSourceFdRules } from './source-repository';
+import { listSourceModelIds, replaceSourceModels, saveSourceFdRules } from './source-repository';
 
 export async function importSeed(
   database: ServerDatabase,
@@ -15,4 +16,10 @@ export async function importSeed(
     await replaceSourceModels(transaction, 'seed', models);
     await saveSourceFdRules(transaction, fdRules);
   });
+}
+
+/** For an import that runs before the first server start. Only a server start updates a seed that is already there. */
+export async function seedEmptyDatabase(database: ServerDatabase, nowMs: number): Promise<void> {
+  const modelIds = await listSourceModelIds(database);
+  if (modelIds.length === 0) await importSeed(database, getSeedCatalogue(), nowMs);
 }

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { importCatalogueFile } from '@/server/catalogue/import-catalogue-file';
+import { seedEmptyDatabase } from '@/server/catalogue/import-seed';
 import { parseConfiguration } from '@/server/configuration';
 import { runWithDatabase } from '@/server/database/run-with-database';
 import { OperatorError } from '@/server/operator-error';
@@ -21,9 +22,10 @@ runEntryPoint(async () => {
   const configuration = parseConfiguration(process.env);
   const isDryRun = values['dry-run'] ?? configuration.npm_config_dry_run;
   const bytes = await readInputFile(location, configuration.INIT_CWD);
-  const summary = await runWithDatabase(configuration.DATABASE_URL, (database) =>
-    importCatalogueFile(database, bytes, { nowMs: Date.now(), isDryRun }),
-  );
+  const summary = await runWithDatabase(configuration.DATABASE_URL, async (database) => {
+    await seedEmptyDatabase(database, Date.now());
+    return importCatalogueFile(database, bytes, { nowMs: Date.now(), isDryRun });
+  });
   console.log(formatCatalogueSummary(summary));
   if (isDryRun) console.log('Dry run: nothing was imported.');
 });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { seedEmptyDatabase } from '@/server/catalogue/import-seed';
 import { parseConfiguration } from '@/server/configuration';
 import { runWithDatabase } from '@/server/database/run-with-database';
 import { importDocuments } from '@/server/documents/import-documents';
@@ -24,16 +25,17 @@ runEntryPoint(async () => {
   const isDryRun = values['dry-run'] ?? configuration.npm_config_dry_run;
   const linksCsv = values.links ? await readInputFile(values.links, configuration.INIT_CWD) : undefined;
   const pdfReader = createPdfReader();
-  const plan = await runWithDatabase(configuration.DATABASE_URL, (database) =>
-    importDocuments(database, pdfReader, {
+  const plan = await runWithDatabase(configuration.DATABASE_URL, async (database) => {
+    await seedEmptyDatabase(database, Date.now());
+    return importDocuments(database, pdfReader, {
       sourceDirectory: path.resolve(configuration.INIT_CWD, directory),
       documentsDirectory: configuration.DOCUMENTS_DIRECTORY,
       linksCsv,
       isDryRun,
       nowMs: Date.now(),
       onProgress: ({ filePath, fileNumber, fileCount }) => console.error(`[${fileNumber}/${fileCount}] ${filePath}`),
-    }),
-  ).finally(pdfReader.close);
+    });
+  }).finally(pdfReader.close);
   console.log(formatDocumentPlan(plan));
   if (isDryRun) console.log('Dry run: nothing was imported.');
 });

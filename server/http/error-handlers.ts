@@ -21,10 +21,18 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError(500, 'INTERNAL_ERROR', 'The server failed to handle the request.');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+/** `error.headers` is set by plugins: Content-Range on a 416, for example. */
+export function sendError(
+  error: FastifyError & { headers?: Record<string, string> },
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const { statusCode, code, message } = toApiError(error, request);
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SEC);
-  reply.code(statusCode).send({ code, message });
+  reply
+    .code(statusCode)
+    .headers(error.headers ?? {})
+    .send({ code, message });
 }
 
 export function sendNotFound(request: FastifyRequest, reply: FastifyReply): void {

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { setUpTestCatalogue } from '@/tests/server/support/test-catalogue';
 import { createTestDirectory } from '@/tests/server/support/test-directory';
+import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..', '..', '..');
 
@@ -33,9 +34,19 @@ test('catalogue:import reads a relative path and prints each skipped row and the
 });
 
 test.each(['-- models.csv --dry-run', 'models.csv --dry-run'])('catalogue:import %s imports nothing', async (text) => {
+  await catalogue.importSeed([{ id: 'seed-a' }]);
+
   const { exitCode } = await runScript(`catalogue:import ${text}`, { 'models.csv': 'id,make,model\na,Baxi,A' });
 
-  expect([exitCode, await catalogue.listModelIds()]).toEqual([0, []]);
+  expect([exitCode, await catalogue.listModelIds()]).toEqual([0, ['seed-a']]);
+});
+
+test('catalogue:import can delete a seed model before the first server start', async () => {
+  const csv = `id,delete\n${getSeedCatalogue().boilerModels[0].id},yes`;
+
+  const { stdout } = await runScript('catalogue:import -- models.csv', { 'models.csv': csv });
+
+  expect(stdout).toContain('1 deleted');
 });
 
 test('catalogue:import fails with one line for a missing file', async () => {
