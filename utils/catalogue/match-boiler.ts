@@ -62,6 +62,14 @@ function isPlausible(assessment: Assessment): boolean {
   return name !== null && name.similarity >= MIN_NAME_SIMILARITY;
 }
 
+/** Sibling sizes are offered only when no model has the name that was read, because it may have been misread. */
+function selectCandidates(assessments: Assessment[]): Assessment[] {
+  const isNameKnown = assessments.some(({ name, isContradicted }) => name?.relation === 'SAME' && !isContradicted);
+  return assessments
+    .filter((assessment) => hasExactEvidence(assessment) || !(isNameKnown && assessment.isContradicted))
+    .filter((assessment, index) => hasExactEvidence(assessment) || index < MAX_CANDIDATE_COUNT);
+}
+
 function buildPickList(assessments: Assessment[]): BoilerMatch {
   if (assessments.length === 0) return { kind: 'NONE' };
   return { kind: 'CANDIDATES', candidates: assessments.map(({ boilerModel, reason }) => ({ boilerModel, reason })) };
@@ -82,9 +90,10 @@ export async function matchBoiler(database: AppDatabase, reading: BadgeReading):
 
   const identified = assessments.filter(hasExactEvidence);
   const undisputed = identified.find((assessment) => isUndisputed(assessment, assessments, evidence));
-  if (!undisputed) {
-    return buildPickList(assessments.filter((entry, index) => index < MAX_CANDIDATE_COUNT || hasExactEvidence(entry)));
-  }
-  const isOnlyMatch = identified.length === 1 && (evidence.isGcNumberCertain || undisputed.hasProductCode);
-  return isOnlyMatch ? { kind: 'EXACT', boilerModel: undisputed.boilerModel } : buildPickList(identified);
+  if (!undisputed) return buildPickList(selectCandidates(assessments));
+
+  // A number that the parser left in rawText may be no GC number at all, so it needs confirming.
+  const isConfirmed = evidence.hasGcField || undisputed.hasProductCode || undisputed.name?.relation === 'SAME';
+  if (!isConfirmed || identified.length > 1 || evidence.gcNumbers.length > 1) return buildPickList(identified);
+  return { kind: 'EXACT', boilerModel: undisputed.boilerModel };
 }

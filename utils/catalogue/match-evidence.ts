@@ -18,13 +18,16 @@ const MAX_RAW_TEXT_LENGTH = 5000;
 /** The end of a line, column or barcode field; a URL's slash; the label of a GC or serial number; a long number. */
 const NAME_BOUNDARY = /[\n\t;|,:"=&?]| {2}|\/(?!\d\b)|\b(?:G\.?C|serial|s\/?n)\b|\d{5,}|4[147]\W\d{3}\W\d\d/i;
 
+/** As in `L0GIC`. No name has a zero between two letters. */
+const MISREAD_LETTER_O = /(?<=[a-z])0(?=[a-z])/gi;
+
 /** What a reading says about its boiler, in the forms that the catalogue is compared with. */
 export interface MatchEvidence {
   manufacturer: string | null;
   name: string | null;
   gcNumbers: string[];
-  /** The field holds exactly one. A number left in rawText may be another gas's, or no GC number at all. */
-  isGcNumberCertain: boolean;
+  /** False when gcNumbers come from rawText. */
+  hasGcField: boolean;
   /** The GC numbers that one wrong or missing digit turns into the one that was read. */
   nearGcNumbers: string[];
   productCodes: string[];
@@ -72,12 +75,13 @@ export function collectMatchEvidence(reading: BadgeReading): MatchEvidence {
   const serialParts = parseSerialNumber(serial);
   const hasSerialProductCode = serialParts !== null && 'productCode' in serialParts;
   const isOnlyTypeCode = model?.search(VAILLANT_TYPE_CODE) === 0 && findRangeManufacturer(model) === null;
+  const name = model === null || isOnlyTypeCode ? findName(rawText) : model;
   return {
     manufacturer:
       manufacturer && normalizeManufacturer(WORD_BY_ABBREVIATION.get(manufacturer.toLowerCase()) ?? manufacturer),
-    name: model === null || isOnlyTypeCode ? findName(rawText) : model,
+    name: name && name.replace(MISREAD_LETTER_O, 'O'),
     gcNumbers,
-    isGcNumberCertain: gcField !== null && gcNumbers.length === 1,
+    hasGcField: gcField !== null,
     nearGcNumbers: listNearGcNumbers(gcNumbers[0] ?? gcField ?? ''),
     productCodes: [...findProductCodes(serial), ...(hasSerialProductCode ? [] : findProductCodes(rawText))],
     gasType: parseGasSetting(rawText),

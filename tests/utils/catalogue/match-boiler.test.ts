@@ -51,6 +51,12 @@ test.each([
     '25si-lpg',
   ],
   ['a GC field that corrects rawText', { gcNumber: '47-901-12', rawText: 'Greenstar 25Si\nGC 47-901-11' }, '30si'],
+  [
+    'a GC number with zeros for the letter O in the name',
+    { model: 'L0GIC C0MBI 30', gcNumber: '47-903-57' },
+    'logic-30',
+  ],
+  ['a GC number in rawText that the name confirms', { model: 'Puma 80', rawText: 'Puma 80\n4790799' }, 'puma'],
   ['a Worcester serial number', { serial: '5140 860 002553 7700000030' }, '30si'],
   ['a Vaillant serial number', { serial: '21150800100008241300000001N3' }, '824-late'],
   ['a product number in rawText', { rawText: 'Worcester\nProduct No  7 700 000 030\n230 V' }, '30si'],
@@ -100,6 +106,14 @@ test('lists every model that shares the GC number, the best name first', async (
     'gold-24-erp SAME_GC_NUMBER',
     'gold-24 SAME_GC_NUMBER',
   ]);
+});
+
+test('omits other sizes when a model has the name that was read', async () => {
+  expect(await listCandidates({ model: 'Greenstar 30Si' })).toEqual(['30si SIMILAR_NAME']);
+});
+
+test('offers other sizes when no model has the name that was read', async () => {
+  expect(await listCandidates({ model: 'Greenstar 38Si' })).toContain('30si SIMILAR_NAME');
 });
 
 test('lists both models when the GC number and the serial number disagree', async () => {
