@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { CORNER_RADIUS, TONES, useAppTheme, type Tone } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  tone?: Tone;
+}
+
+export function IconButton({ icon, label, tone = 'neutral', style, ...touchableProps }: IconButtonProps): ReactElement {
+  const { palette, controlOutline, isHighContrast } = useAppTheme();
+  const { fill, content } = TONES[tone];
+  const headerOutline = { borderWidth: isHighContrast ? 2 : 0, borderColor: palette.onHeader };
+
+  return (
+    <Touchable
+      aria-label={label}
+      style={[
+        styles.button,
+        tone === 'header' ? headerOutline : controlOutline,
+        { backgroundColor: palette[fill] },
+        touchableProps.isDisabled && styles.disabled,
+        style,
+      ]}
+      {...touchableProps}
+    >
+      <Icon name={icon} color={content} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', borderRadius: CORNER_RADIUS },
+  disabled: { opacity: 0.45 },
+});

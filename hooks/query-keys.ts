@@ -1,0 +1,4 @@
+// The first element of each query key that a catalogue sync invalidates.
+
+export const CATALOGUE_KEY = 'catalogue';
+export const DOCUMENTS_KEY = 'documents';
