@@ -1,0 +1,53 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+/** Android fixes a channel's sound and vibration when it is created: changing them needs a new id. */
+const CHANNEL_ID = 'gas-rate-timer-1';
+/** One fixed id, so that a later run of the app can cancel the notification without having stored anything. */
+const NOTIFICATION_ID = 'gas-rate-timer';
+
+// In the foreground, the app's own beep, vibration and prompt are the alert.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({ shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false }),
+});
+
+/** Resolves to whether notifications are allowed. It prompts while the system still permits that. */
+export async function requestNotificationPermission(): Promise<boolean> {
+  // Android shows the permission prompt only once a channel exists.
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Gas rate timer',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+    vibrationPattern: [0, 600, 200, 600, 200, 600],
+  });
+  const permission = await Notifications.getPermissionsAsync();
+  if (permission.granted || !permission.canAskAgain) return permission.granted;
+  const answer = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return answer.granted;
+}
+
+/** iOS truncates a date to the second, and Android an interval; either would alert up to 1 s early. */
+function createTrigger(alertAtMs: number): Notifications.NotificationTriggerInput {
+  const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'ios') return { type: TIME_INTERVAL, seconds: (alertAtMs - Date.now()) / 1000 };
+  return { type: DATE, date: alertAtMs, channelId: CHANNEL_ID };
+}
+
+export async function scheduleNotification(alertAtMs: number): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: NOTIFICATION_ID,
+    content: {
+      title: 'Take the end reading now',
+      body: 'Your gas rate timer has finished.',
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+    },
+    trigger: createTrigger(alertAtMs),
+  });
+}
+
+export async function cancelNotification(): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID);
+  await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
+}

@@ -1,0 +1,3 @@
+export interface FileStore {
+  getFreeBytes: () => Promise<number>;
+}
