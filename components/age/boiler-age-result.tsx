@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useFdRules } from '@/hooks/catalogue/use-catalogue';
+import { useServices } from '@/hooks/use-services';
+import { describeBoilerAge } from '@/utils/manufacture-date/describe-boiler-age';
+import {
+  findFdRule,
+  getBoilerAge,
+  getFdCodeFromSerial,
+  type AgeEvidence,
+} from '@/utils/manufacture-date/get-boiler-age';
+import { BoilerAgeCard } from './boiler-age-card';
+
+interface BoilerAgeResultProps {
+  evidence: AgeEvidence;
+  /** Receives the FD code inside a Worcester serial number, once the engineer accepts it. */
+  onAcceptFdCode: (fdCode: string) => void;
+}
+
+export function BoilerAgeResult({ evidence, onAcceptFdCode }: BoilerAgeResultProps): ReactElement | null {
+  const nowMs = useServices().clock.getNowMs();
+  const fdRules = useFdRules().data;
+  if (!fdRules) return null;
+
+  const fdRule = findFdRule(evidence, fdRules);
+  const offeredFdCode = fdRule && !evidence.fdCode ? getFdCodeFromSerial(evidence.serial) : null;
+  if (offeredFdCode !== null) {
+    return (
+      <Button
+        icon="calendar-search"
+        label={`Use FD code ${offeredFdCode} from the serial number`}
+        onPress={() => onAcceptFdCode(offeredFdCode)}
+      />
+    );
+  }
+  const isCodeIncomplete = fdRule && evidence.fdCode && evidence.fdCode.length < fdRule.digits;
+  if (isCodeIncomplete) return <Notice message={`An FD code has ${fdRule.digits} digits`} />;
+
+  const age = getBoilerAge(evidence, fdRules, nowMs);
+  switch (age.kind) {
+    case 'DECODED':
+      return <BoilerAgeCard {...describeBoilerAge(age, nowMs)} />;
+    case 'INVALID_CODE':
+      return <Notice tone="error" message="Invalid FD code" detail="Check the three digits on the data badge." />;
+    case 'UNREADABLE_SERIAL':
+      return <Notice message="Can't read a date from this serial number" />;
+    case 'NO_EVIDENCE':
+      return null;
+  }
+}

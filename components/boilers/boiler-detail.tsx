@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { layoutStyles } from '@/components/ui/layout-styles';
+import { Screen } from '@/components/ui/screen';
+import { useRecordRecentBoiler } from '@/hooks/catalogue/use-recent-boilers';
+import { useUnitDetails } from '@/hooks/scan/use-unit-details';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import type { ScanRecord } from '@/utils/scan/scan-record';
+import { BoilerAgeSection } from './boiler-age-section';
+import { BoilerFactsCard } from './boiler-facts-card';
+
+interface BoilerDetailProps {
+  boilerModel: BoilerModel;
+  scanRecord: ScanRecord | null;
+}
+
+export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): ReactElement {
+  const { form, fields, submitScanRecord } = useUnitDetails(boilerModel, scanRecord);
+  useRecordRecentBoiler(boilerModel.id);
+
+  function openGasRate(): void {
+    router.push({
+      pathname: '/gas-rate',
+      params: { boilerModelId: boilerModel.id, scanRecordId: submitScanRecord()?.id },
+    });
+  }
+
+  return (
+    <Screen
+      title="Boiler Detail"
+      footer={
+        <View style={layoutStyles.wrappingRow}>
+          <Button icon="meter-gas-outline" label="Gas Rate" style={layoutStyles.wrappingCell} onPress={openGasRate} />
+        </View>
+      }
+    >
+      <BoilerFactsCard boilerModel={boilerModel} />
+      <BoilerAgeSection form={form} evidence={{ ...fields, manufacturer: boilerModel.manufacturer, boilerModel }} />
+      <DiscardGuard
+        isActive={form.formState.dirtyFields.serial === true}
+        title="Discard the serial number?"
+        message="It is kept only when you start a job on this boiler."
+      />
+    </Screen>
+  );
+}
