@@ -1,0 +1,9 @@
+import type { ReactElement, ReactNode } from 'react';
+import { GasRateFormContext } from '@/hooks/gas-rate/use-gas-rate-draft';
+import { BLANK_DRAFT, useDraftAtLaunch, useStoredGasRateForm } from '@/hooks/gas-rate/use-stored-gas-rate-form';
+
+/** Must be inside StartupGate, which waits for the stored draft. */
+export function GasRateDraftProvider({ children }: { children: ReactNode }): ReactElement {
+  const form = useStoredGasRateForm(useDraftAtLaunch().data ?? BLANK_DRAFT);
+  return <GasRateFormContext value={form}>{children}</GasRateFormContext>;
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PhotoViewer } from '@/components/camera/photo-viewer';
+import { Button } from '@/components/ui/button';
+import { DecimalField } from '@/components/ui/decimal-field';
+import { layoutStyles } from '@/components/ui/layout-styles';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { hasDecimalPoint, placeEndDecimalPoint } from '@/utils/gas-rate/decimal-point';
+import type { MeterScan } from '@/utils/gas-rate/read-meter-photo';
+import { parseDecimal } from '@/utils/text/parse-decimal';
+import { DecimalPointSheet } from './decimal-point-sheet';
+
+interface ConfirmReadingScreenProps {
+  label: string;
+  scan: MeterScan;
+  /** Given for an end reading, to place a decimal point that the photo did not show. */
+  startReading: string | null;
+  onRetake: () => void;
+  onConfirm: (reading: string) => void;
+}
+
+export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactElement {
+  const { label, scan, startReading, onRetake, onConfirm } = props;
+  const scannedReading = scan.reading ?? '';
+  const canInferPoint = scannedReading !== '' && !hasDecimalPoint(scannedReading) && startReading !== null;
+  const inferredReading = canInferPoint ? placeEndDecimalPoint(scannedReading, startReading) : null;
+  const [reading, setReading] = useState(inferredReading ?? scannedReading);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isAskingForPoint, setIsAskingForPoint] = useState(false);
+  const isValid = parseDecimal(reading) !== null;
+
+  function submitReading(): void {
+    setIsSubmitted(true);
+    if (!isValid) return;
+    if (hasDecimalPoint(reading) && inferredReading === null) onConfirm(reading);
+    else setIsAskingForPoint(true);
+  }
+
+  return (
+    <Screen
+      title="Meter Scan"
+      footer={
+        <View style={layoutStyles.wrappingRow}>
+          <Button icon="camera-retake-outline" label="Retake" style={layoutStyles.wrappingCell} onPress={onRetake} />
+          <Button variant="main" label="Use reading" style={layoutStyles.wrappingCell} onPress={submitReading} />
+        </View>
+      }
+    >
+      {scan.reading === null && (
+        <Notice message="Couldn't read the digits" detail="Type them from the photo, or retake it." />
+      )}
+      <PhotoViewer photo={scan.photo} label="Your photo of the meter" />
+      <DecimalField
+        label={label}
+        isLarge
+        value={reading}
+        hint="Check every digit against the photo, the red ones too."
+        error={isSubmitted && !isValid ? 'Enter the digits that the meter shows' : undefined}
+        onChangeText={setReading}
+      />
+      {scan.shutterAtMs === null && (
+        <Notice message="A chosen photo has no time" detail="It counts as a typed reading, so check the duration." />
+      )}
+      {isAskingForPoint && (
+        <DecimalPointSheet reading={reading} onChoose={onConfirm} onDismiss={() => setIsAskingForPoint(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/app-text';
+import { LinkCard } from '@/components/ui/link-card';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { CatalogueSection } from './catalogue-section';
+import { GasRateDefaultsSection } from './gas-rate-defaults-section';
+
+export function SettingsScreen(): ReactElement {
+  const { highContrast } = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <Screen title="Settings">
+      <GasRateDefaultsSection />
+      <Section title="Display">
+        <SwitchRow
+          label="High contrast"
+          hint="Bold outlines and labels"
+          isOn={highContrast}
+          onChange={(isOn) => updateSettings({ highContrast: isOn })}
+        />
+      </Section>
+      <CatalogueSection />
+      <LinkCard
+        icon="information-outline"
+        label="About, data sources and privacy"
+        onPress={() => router.push('/about')}
+      >
+        <AppText variant="strong">About, data sources and privacy</AppText>
+      </LinkCard>
+    </Screen>
+  );
+}

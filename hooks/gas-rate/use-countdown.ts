@@ -1,0 +1,30 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { useServices } from '@/hooks/use-services';
+import { isZeroOnTime } from '@/utils/gas-rate/reduce-measurement';
+import { useDispatchMeasurement } from './use-gas-rate-draft';
+import { useNowMs } from './use-now';
+
+const BEEP_COUNT = 3;
+
+/** Returns the time left, in ms. It plays the 3-2-1 beeps and the end alert, and opens the end prompt at zero. */
+export function useCountdown(alertAtMs: number): number {
+  const { timerAlerter, clock } = useServices();
+  const dispatch = useDispatchMeasurement();
+  const isAppActive = useIsAppActive();
+  const isOnScreen = useIsFocused() && isAppActive;
+  const remainingMs = Math.max(0, alertAtMs - useNowMs());
+  const remainingSec = Math.ceil(remainingMs / 1000);
+
+  useEffect(() => {
+    if (!isOnScreen || remainingSec > BEEP_COUNT) return;
+    const nowMs = clock.getNowMs();
+    if (nowMs < alertAtMs) return void timerAlerter.playCountdownBeep();
+    // A late alert would be taken for the moment of zero.
+    if (isZeroOnTime(alertAtMs, nowMs)) void timerAlerter.playEndAlert();
+    dispatch({ type: 'ZERO_SEEN', nowMs });
+  }, [alertAtMs, clock, dispatch, isOnScreen, remainingSec, timerAlerter]);
+
+  return remainingMs;
+}

@@ -1,0 +1,26 @@
+import Big from 'big.js';
+
+/** UK meters show up to three decimal places. */
+export const DECIMAL_PLACE_COUNTS = [3, 2, 1, 0];
+
+export function hasDecimalPoint(reading: string): boolean {
+  return /[.,]/.test(reading);
+}
+
+/** Returns the digits of `reading` with the point before the last `decimalPlaceCount` of them. */
+export function placeDecimalPoint(reading: string, decimalPlaceCount: number): string {
+  const digits = reading.replace(/\D/g, '').padStart(decimalPlaceCount + 1, '0');
+  return decimalPlaceCount === 0
+    ? digits
+    : `${digits.slice(0, -decimalPlaceCount)}.${digits.slice(-decimalPlaceCount)}`;
+}
+
+/** More than any test passes through a meter, in m³ or ft³. */
+const MAX_TEST_VOLUME = 20;
+
+/** Places the point so that `endDigits` is just above `startReading`, or returns null when no position does. */
+export function placeEndDecimalPoint(endDigits: string, startReading: string): string | null {
+  const isJustAboveStart = (reading: string): boolean =>
+    Big(reading).gte(startReading) && Big(reading).minus(startReading).lte(MAX_TEST_VOLUME);
+  return DECIMAL_PLACE_COUNTS.map((count) => placeDecimalPoint(endDigits, count)).find(isJustAboveStart) ?? null;
+}
