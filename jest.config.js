@@ -29,5 +29,12 @@ module.exports = {
       testMatch: ['<rootDir>/tests/{utils,server}/**/*.test.ts'],
     },
     ...screenProjects,
+    {
+      ...nodeProject,
+      displayName: 'chromium',
+      testMatch: ['<rootDir>/tests/e2e/**/*.test.ts'],
+      globalSetup: '<rootDir>/tests/e2e/support/global-setup.js',
+      globalTeardown: '<rootDir>/tests/e2e/support/global-teardown.js',
+    },
   ],
 };

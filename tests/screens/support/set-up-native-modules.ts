@@ -1,1 +1,15 @@
+import { focusManager } from '@tanstack/react-query';
+import initSqlJs from 'sql.js';
+import { fakeCamera } from './fake-camera';
+
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('expo-camera', () => jest.requireActual('./fake-camera'));
+
+// sql.js loads its WebAssembly with real timers.
+beforeAll(() => initSqlJs());
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2026, 5, 15, 10, 0) });
+  Object.assign(fakeCamera, { isGranted: true, isPresent: true });
+  focusManager.setFocused(true);
+});

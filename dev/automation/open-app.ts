@@ -1,0 +1,57 @@
+import type { Browser, Locator, Page } from 'playwright-core';
+
+export interface Appearance {
+  viewport: { width: number; height: number };
+  safeAreaInsets: { top: number; bottom: number };
+  colorScheme: 'light' | 'dark';
+  highContrast: boolean;
+}
+
+export const LARGE_PHONE = { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } };
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } };
+
+/** The preview, driven as an engineer drives the app: by what the screen says. A string matches exactly. */
+export interface AppDriver {
+  page: Page;
+  consoleErrors: string[];
+  /** Taps a button, a choice or a switch. Of several with this name, the last is the topmost. */
+  tapControl: (name: string | RegExp) => Promise<void>;
+  getField: (label: string) => Locator;
+  waitForText: (text: string | RegExp) => Promise<void>;
+}
+
+/** Opens a fresh install, with its own storage, on a blank page: start with `page.goto(route)`. */
+export async function openApp(
+  browser: Browser,
+  previewUrl: string,
+  appearance: Partial<Appearance> = {},
+): Promise<AppDriver> {
+  const { viewport, safeAreaInsets, colorScheme, highContrast } = { ...LARGE_PHONE, highContrast: true, ...appearance };
+  const page = await browser.newPage({ baseURL: previewUrl, viewport, colorScheme, permissions: ['camera'] });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  if (!highContrast) await page.addInitScript(`localStorage.settings ??= '{"highContrast":false}'`);
+
+  const consoleErrors: string[] = [];
+  page.on('pageerror', (error) => consoleErrors.push(error.message));
+  page.on('console', (message) => {
+    // Chromium itself logs each request that fails, as they do in the offline states.
+    if (message.type() === 'error' && !message.text().includes('net::ERR_')) consoleErrors.push(message.text());
+  });
+
+  return {
+    page,
+    consoleErrors,
+    tapControl: (name) => {
+      const options = { name, exact: true };
+      return page
+        .getByRole('button', options)
+        .or(page.getByRole('radio', options))
+        .or(page.getByRole('switch', options))
+        .last()
+        .click();
+    },
+    getField: (label) => page.getByRole('textbox', { name: label, exact: true }),
+    waitForText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
+  };
+}

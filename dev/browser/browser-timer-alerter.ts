@@ -1,0 +1,20 @@
+import { Asset } from 'expo-asset';
+import countdownBeepSound from '@/assets/sounds/countdown-beep.wav';
+import endBeepSound from '@/assets/sounds/end-beep.wav';
+import type { TimerAlerter } from '@/utils/gas-rate/timer-alerter';
+
+function playSound(assetId: number): Promise<void> {
+  // A browser refuses to play until the page has been touched, as after a reload.
+  return new Audio(Asset.fromModule(assetId).uri).play().catch(() => undefined);
+}
+
+/** Beeps only: the preview has no notification or vibration. */
+export const browserTimerAlerter: TimerAlerter = {
+  prepareAlerts: () => Promise.resolve({ canNotify: true }),
+  scheduleNotification: () => Promise.resolve(),
+  cancelNotification: () => Promise.resolve(),
+  playCountdownBeep: () => playSound(countdownBeepSound),
+  playEndAlert: () => playSound(endBeepSound),
+  keepScreenAwake: () => () => undefined,
+  openExactAlarmSettings: null,
+};

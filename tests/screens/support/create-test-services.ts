@@ -1,0 +1,40 @@
+import { createFakeApi } from '@/dev/fakes/fake-api';
+import { createFakeFileExporter } from '@/dev/fakes/fake-file-exporter';
+import { FakePdfView } from '@/dev/fakes/fake-pdf-view';
+import { createInMemoryFileStore } from '@/dev/fakes/in-memory-file-store';
+import { createNetworkSwitches } from '@/dev/fakes/network-switches';
+import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
+import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
+import { createApiClient } from '@/utils/api/api-client';
+import { createFakeImageProcessor } from './fake-image-processor';
+import { createFakeTimerAlerter } from './fake-timer-alerter';
+
+/**
+ * Services for a fresh install, plus `api` and `network` for the test to steer.
+ * The clock is Jest's: advance it with advanceTime, or set it with jest.setSystemTime.
+ */
+export async function createTestServices() {
+  const api = createFakeApi();
+  const network = createNetworkSwitches(api.sendRequest);
+  let idCount = 0;
+
+  return {
+    api,
+    network,
+    database: await createMigratedDatabase(),
+    apiClient: createApiClient('https://api.flueprint.test', network.sendRequest),
+    settingsStorage: createInMemoryStorage(),
+    textRecognizer: { recognizeLines: jest.fn(async () => []), recognizeBarcodes: jest.fn(async () => []) },
+    imageProcessor: createFakeImageProcessor(),
+    fileStore: createInMemoryFileStore(network.sendRequest),
+    filePicker: { pickPhoto: jest.fn(async () => null), pickFile: jest.fn(async () => null) },
+    fileExporter: createFakeFileExporter(),
+    PdfView: FakePdfView,
+    timerAlerter: createFakeTimerAlerter(),
+    networkMonitor: network.networkMonitor,
+    clock: { getNowMs: () => Date.now(), getMonotonicMs: () => performance.now() },
+    generateId: () => `id-${++idCount}`,
+    playTapFeedback: jest.fn(),
+    openAppSettings: jest.fn(async () => {}),
+  };
+}

@@ -1,0 +1,21 @@
+const SOURCE_SIZE = { width: 3000, height: 4000 };
+
+/** Treats every photo as 12 MP. `photoUris` holds the temporary files that have not been deleted. */
+export function createFakeImageProcessor() {
+  const photoUris = new Set();
+  const transforms = [];
+  return {
+    photoUris,
+    transforms,
+    transformPhoto: async (sourceUri, getTransform) => {
+      const transform = getTransform(SOURCE_SIZE);
+      transforms.push(transform);
+      const uri = `file:///photo-${transforms.length}-rotated-${transform.rotationDegrees ?? 0}.jpg`;
+      photoUris.add(sourceUri).add(uri);
+      return { uri, ...(transform.resize ?? SOURCE_SIZE) };
+    },
+    openPhoto: async (uri) => new Blob([uri]),
+    deletePhoto: (uri) => photoUris.delete(uri),
+    deleteAllPhotos: () => photoUris.clear(),
+  };
+}

@@ -1,0 +1,18 @@
+/** Records what the phone would do. */
+export function createFakeTimerAlerter() {
+  const alerter = {
+    notificationAtMs: null,
+    isScreenAwake: false,
+    prepareAlerts: jest.fn(async () => ({ canNotify: true })),
+    scheduleNotification: async (alertAtMs) => void (alerter.notificationAtMs = alertAtMs),
+    cancelNotification: async () => void (alerter.notificationAtMs = null),
+    playCountdownBeep: jest.fn(async () => {}),
+    playEndAlert: jest.fn(async () => {}),
+    keepScreenAwake: () => {
+      alerter.isScreenAwake = true;
+      return () => void (alerter.isScreenAwake = false);
+    },
+    openExactAlarmSettings: null,
+  };
+  return alerter;
+}
