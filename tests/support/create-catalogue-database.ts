@@ -2,7 +2,7 @@ import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
 import { buildBoilerModel } from './build-boiler-model';
 import { createMigratedDatabase } from './create-migrated-database';
 
-/** A phone database with one model for each of `overrides`. A model's id defaults to its name, its GC number to null. */
+/** A database with one model for each of `overrides`. By default its id is its name and gcNumber is null. */
 export async function createCatalogueDatabase(overrides) {
   const database = await createMigratedDatabase();
   const boilerModels = overrides.map((fields) => buildBoilerModel({ id: fields.model, gcNumber: null, ...fields }));

@@ -28,13 +28,13 @@ beforeAll(async () => {
   database = await createCatalogueDatabase(MODELS);
 });
 
-function match(fields) {
+function matchFields(fields) {
   return matchBoiler(database, { ...EMPTY_READING, ...fields });
 }
 
 /** Returns undefined unless the result is a pick list. */
 async function listCandidates(fields) {
-  return (await match(fields)).candidates?.map(({ boilerModel, reason }) => `${boilerModel.id} ${reason}`);
+  return (await matchFields(fields)).candidates?.map(({ boilerModel, reason }) => `${boilerModel.id} ${reason}`);
 }
 
 test.each([
@@ -61,7 +61,7 @@ test.each([
   ['a Vaillant serial number', { serial: '21150800100008241300000001N3' }, '824-late'],
   ['a product number in rawText', { rawText: 'Worcester\nProduct No  7 700 000 030\n230 V' }, '30si'],
 ])('returns EXACT for %s', async (_description, fields, expectedId) => {
-  expect(await match(fields)).toMatchObject({ kind: 'EXACT', boilerModel: { id: expectedId } });
+  expect(await matchFields(fields)).toMatchObject({ kind: 'EXACT', boilerModel: { id: expectedId } });
 });
 
 test.each([
@@ -137,7 +137,7 @@ test.each([
   ["a GC number near another make's", { manufacturer: 'Remeha', gcNumber: '47-907-98' }],
   ['a megabyte of text in each field', { model: 'a1 '.repeat(350_000), rawText: '12345 x'.repeat(150_000) }],
 ])('returns NONE for %s', async (_description, fields) => {
-  expect(await match(fields)).toEqual({ kind: 'NONE' });
+  expect(await matchFields(fields)).toEqual({ kind: 'NONE' });
 });
 
 test('never matches a hidden model', async () => {
@@ -153,7 +153,7 @@ test('never returns EXACT for arbitrary text', async () => {
   const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ size: 'large' }));
   const field = fc.option(text);
   const reading = fc.record({ manufacturer: field, model: field, gcNumber: field, serial: field, rawText: text });
-  await fc.assert(fc.asyncProperty(reading, async (fields) => (await match(fields)).kind !== 'EXACT'));
+  await fc.assert(fc.asyncProperty(reading, async (fields) => (await matchFields(fields)).kind !== 'EXACT'));
 });
 
 describe('with the seed catalogue', () => {

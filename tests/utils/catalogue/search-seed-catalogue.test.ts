@@ -11,14 +11,14 @@ beforeAll(async () => {
   await applySeedCatalogue(database, getSeedCatalogue());
 });
 
-function search(query) {
+function searchSeed(query) {
   return searchBoilers(database, { query, manufacturer: null });
 }
 
 test('acceptance check 1: "47-311" lists the bundled models with that GC prefix', async () => {
   const expectedModels = getSeedCatalogue().boilerModels.filter(({ gcNumber }) => gcNumber?.startsWith('47-311'));
 
-  const { boilerModels, totalCount } = await search('47-311');
+  const { boilerModels, totalCount } = await searchSeed('47-311');
 
   expect(totalCount).toBe(expectedModels.length);
   expect(new Set(boilerModels.map(({ gcNumber }) => gcNumber.slice(0, 6)))).toEqual(new Set(['47-311']));
@@ -48,7 +48,7 @@ test.each([
   ['7733600062', 'Greenstar 30i System Compact ErP'],
   ['0000-618-000002-7733600062', 'Greenstar 30i System Compact ErP'],
 ])('%j lists %s first', async (query, expectedName) => {
-  expect((await search(query)).boilerModels[0].model).toBe(expectedName);
+  expect((await searchSeed(query)).boilerModels[0].model).toBe(expectedName);
 });
 
 test.each([
@@ -57,7 +57,7 @@ test.each([
   ['ecotec pro 28 lpg', { model: 'ecoTEC pro 28', fuel: 'LPG' }],
   ['greenstar 25si', { model: 'Greenstar 25Si', fuel: 'natural gas' }],
 ])('%j lists first a model with %j', async (query, expectedFields) => {
-  expect((await search(query)).boilerModels[0]).toMatchObject(expectedFields);
+  expect((await searchSeed(query)).boilerModels[0]).toMatchObject(expectedFields);
 });
 
 test.each([
@@ -68,13 +68,13 @@ test.each([
   ['greestar 27ri', 'greenstar 27ri'],
   ['eco tech 825 fault', 'eco tec 825'],
 ])('%j finds nothing and suggests %j', async (query, suggestedQuery) => {
-  expect(await search(query)).toEqual({ boilerModels: [], totalCount: 0, suggestedQuery });
+  expect(await searchSeed(query)).toEqual({ boilerModels: [], totalCount: 0, suggestedQuery });
 });
 
 test.each(['47-999-99', '41-999-30', 'worcester 47-999-30', 'dishwasher', 'dishwasher 30', 'greenstar 99si'])(
   '%j finds nothing and suggests nothing',
   async (query) => {
-    expect(await search(query)).toEqual({ boilerModels: [], totalCount: 0, suggestedQuery: null });
+    expect(await searchSeed(query)).toEqual({ boilerModels: [], totalCount: 0, suggestedQuery: null });
   },
 );
 
@@ -85,7 +85,7 @@ test('finds any model by the words of its make and name in any order', async () 
   });
   await fc.assert(
     fc.asyncProperty(modelAndWords, async ([boilerModel, words]) => {
-      expect((await search(words.join(' '))).boilerModels).toContainEqual(boilerModel);
+      expect((await searchSeed(words.join(' '))).boilerModels).toContainEqual(boilerModel);
     }),
   );
 });
@@ -94,7 +94,7 @@ test('returns at most 50 rows for any text', async () => {
   const word = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.constantFrom('gc', '47', '30', 'lpg', 'baxy'));
   await fc.assert(
     fc.asyncProperty(fc.array(word), async (words) => {
-      expect((await search(words.join(' '))).boilerModels.length).toBeLessThanOrEqual(50);
+      expect((await searchSeed(words.join(' '))).boilerModels.length).toBeLessThanOrEqual(50);
     }),
   );
 });

@@ -32,7 +32,7 @@ beforeEach(async () => {
   database = await createMigratedDatabase();
 });
 
-/** Each value of `replyBySince` is a page's fields or a function that writes the response. Any other `since` gets 500. */
+/** A reply is a page's fields, or a function that writes the response. Any other `since` gets 500. */
 async function syncWithServer(replyBySince) {
   const baseUrl = await startServer((request, response) => {
     const reply = replyBySince[request.url.replace('/catalogue?since=', '')];
@@ -248,7 +248,7 @@ describe('a server restored to an earlier version', () => {
     expect(await syncWithServer({ 9: { catalogueVersion: 9 } })).toEqual({ kind: 'SYNCED', changedRowCount: 0 });
   });
 
-  test('is also recognised by isReset, once its version has passed the phone', async () => {
+  test('is also recognised by isReset, when its version is the higher one', async () => {
     await syncWithServer({ 100: { ...lastPage, catalogueVersion: 200, isReset: true } });
 
     expect(await listSearchableIds()).toEqual(['c']);
