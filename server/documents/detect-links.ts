@@ -1,4 +1,4 @@
-import { isEqual, uniqWith, windowed } from 'es-toolkit';
+import { isEqual, memoize, uniqWith } from 'es-toolkit';
 import { findGcNumbers } from '@/utils/catalogue/gc-number';
 import { normalizeManufacturer } from '@/utils/catalogue/manufacturers';
 import { tokenize } from '@/utils/catalogue/tokenize';
@@ -14,11 +14,14 @@ function getManufacturerKey(name: string): string {
   return tokenize(normalizeManufacturer(name)).join('');
 }
 
-/** Treats every short run of words as a make, so that "Worcester" and "GLOW WORM" give the catalogue's keys. */
-function listManufacturerKeys(text: string): Set<string> {
-  const words = tokenize(text);
-  const phrases = MANUFACTURER_WORD_COUNTS.flatMap((wordCount) => windowed(words, wordCount));
-  return new Set(phrases.map((phrase) => getManufacturerKey(phrase.join(' '))));
+/** Tries each short run of words as a make, so that "Worcester" and "GLOW WORM" match the catalogue's spellings. */
+function containsManufacturer(words: string[], manufacturer: string): boolean {
+  const expectedKey = getManufacturerKey(manufacturer);
+  return words.some((_word, index) =>
+    MANUFACTURER_WORD_COUNTS.some(
+      (wordCount) => getManufacturerKey(words.slice(index, index + wordCount).join(' ')) === expectedKey,
+    ),
+  );
 }
 
 /** Links each model whose GC number and make both appear in the PDF's first pages or in `filePath`. */
@@ -34,8 +37,9 @@ export function detectLinks(filePath: string, pdf: PdfText, modelIndex: ModelInd
     return { kind: 'NONE', reason: hasText ? 'no known GC number' : 'scanned: its first pages hold no text' };
   }
 
-  const manufacturerKeys = listManufacturerKeys(text);
-  const links = candidateLinks.filter((link) => manufacturerKeys.has(getManufacturerKey(link.manufacturer)));
+  const words = tokenize(text);
+  const isNamed = memoize((manufacturer: string) => containsManufacturer(words, manufacturer));
+  const links = candidateLinks.filter((link) => isNamed(link.manufacturer));
   if (links.length > 0) return { kind: 'FOUND', links };
   return { kind: 'NONE', reason: `names ${firstCandidate.gcNumber} but not its make, ${firstCandidate.manufacturer}` };
 }

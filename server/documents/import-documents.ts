@@ -1,3 +1,4 @@
+import { mapAsync } from 'es-toolkit';
 import { changeCatalogue, type ChangeOptions } from '@/server/catalogue/change-catalogue';
 import { resolveModels } from '@/server/catalogue/resolve-models';
 import { readSources, saveSourceDocuments } from '@/server/catalogue/source-repository';
@@ -10,6 +11,8 @@ import { parseLinksCsv } from './parse-links-csv';
 import type { PdfReader } from './pdf-reader';
 import { planDocumentImport, type DocumentImportPlan } from './plan-document-import';
 import type { DocumentOverride } from './source-document';
+
+const CONCURRENT_FILE_COUNT = 4;
 
 interface DocumentImportOptions extends ChangeOptions {
   sourceDirectory: string;
@@ -47,11 +50,14 @@ export async function importDocuments(
   if (csv?.kind === 'REFUSED') throw new OperatorError(`Nothing was imported. Correct the links CSV:\n${csv.reason}`);
   const overrideByFilePath = csv?.overrideByFilePath ?? new Map<string, DocumentOverride>();
 
-  const inspections = [];
-  for (const [index, file] of files.entries()) {
-    options.onProgress?.({ filePath: file.filePath, fileNumber: index + 1, fileCount: files.length });
-    inspections.push(await inspectFile(file, pdfReader, modelIndex));
-  }
+  const inspections = await mapAsync(
+    files,
+    (file, index) => {
+      options.onProgress?.({ filePath: file.filePath, fileNumber: index + 1, fileCount: files.length });
+      return inspectFile(file, pdfReader, modelIndex);
+    },
+    { concurrency: CONCURRENT_FILE_COUNT },
+  );
 
   const plan = planDocumentImport({ inspections, overrideByFilePath, storedDocuments, modelIndex });
   if (options.isDryRun) return plan;

@@ -14,6 +14,8 @@ const ALIASES_BY_COLUMN = {
   title: [],
   kind: ['type'],
   unlink: ['delete', 'remove'],
+  // For the operator's own use. It is not imported.
+  notes: ['note', 'comment', 'comments', 'remarks'],
 };
 
 const emptyCellSchema = z.literal('').transform(() => null);
@@ -82,8 +84,9 @@ export function parseLinksCsv(
     }
   }
 
+  const columnList = Object.keys(ALIASES_BY_COLUMN).join(', ');
   const errors = [
-    ...spreadsheet.ignoredHeadings.map((heading) => `unknown column "${heading}"`),
+    ...spreadsheet.ignoredHeadings.map((heading) => `unknown column "${heading}": expected ${columnList}`),
     ...sortBy(invalidRows, ['lineNumber']).map(({ lineNumber, reason }) => `line ${lineNumber}: ${reason}`),
   ];
   return errors.length > 0 ? { kind: 'REFUSED', reason: errors.join('\n') } : { kind: 'PARSED', overrideByFilePath };

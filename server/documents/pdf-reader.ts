@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import workerpool from 'workerpool';
 
@@ -15,13 +16,14 @@ export interface PdfReader {
   close: () => Promise<void>;
 }
 
+const MAX_WORKER_COUNT = 3;
 const READ_TIMEOUT_MS = 60_000;
 
-/** Parses in a child process, so that a PDF which hangs or crashes the parser fails alone. */
+/** Parses in child processes, so that a PDF which hangs or crashes the parser fails alone. */
 export function createPdfReader(): PdfReader {
   const pool = workerpool.pool(path.join(__dirname, 'pdf-worker.ts'), {
     workerType: 'process',
-    maxWorkers: 1,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     // tsx reads the import alias from the tsconfig.json of the working directory.
     forkOpts: { execArgv: ['--import', 'tsx'], cwd: path.join(__dirname, '..', '..') },
   });
