@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import { alignNameTokens } from './align-name-tokens';
 import type { BoilerModel } from './boiler-model';
 import { BOILER_TYPES_BY_WORD, FACT_WORDS, FUEL_BY_WORD, OPTIONAL_MARKS } from './model-name-words';
@@ -14,6 +14,8 @@ export interface NameComparison {
   similarity: number;
   /** How many tokens of the name that was read the model does not account for. */
   unmatchedTokenCount: number;
+  /** The names share more than a size, type or mark, which boilers of any make have. */
+  hasSharedWord: boolean;
 }
 
 /** As in `C30`, `18s` and `C30P`. */
@@ -34,6 +36,10 @@ function subtractTokens(tokens: string[], otherTokens: string[]): string[] {
   return remainingTokens;
 }
 
+function isDistinctiveWord(token: string): boolean {
+  return token.length > 1 && !isNumberToken(token) && !FACT_WORDS.has(token) && !OPTIONAL_MARKS.has(token);
+}
+
 function getTokenWeight(token: string): number {
   if (FACT_WORDS.has(token)) return 0.2;
   return OPTIONAL_MARKS.has(token) || token.length === 1 ? 1 : 3;
@@ -50,10 +56,9 @@ function contradictsFacts(token: string, { fuel, boilerType }: BoilerModel): boo
 /** The parameters are the tokens that only one of the two names has, without fuel and type words. */
 function getRelation(readTokens: string[], catalogueTokens: string[]): NameComparison['relation'] {
   if (readTokens.length > 0 && catalogueTokens.length > 0) return 'DIFFERENT';
-  const isRequired = (token: string): boolean => !OPTIONAL_MARKS.has(token);
   // A further word on the badge, such as Plus or Max, names another range; letters and digits can be its type code.
-  if (readTokens.some((token) => isRequired(token) && !isNumberToken(token) && token.length >= 3)) return 'DIFFERENT';
-  return [...readTokens, ...catalogueTokens].some(isRequired) ? 'PARTIAL' : 'SAME';
+  if (readTokens.some((token) => isDistinctiveWord(token) && token.length >= 3)) return 'DIFFERENT';
+  return [...readTokens, ...catalogueTokens].every((token) => OPTIONAL_MARKS.has(token)) ? 'SAME' : 'PARTIAL';
 }
 
 /** Compares a name, as read from a badge or typed, with a catalogue model. */
@@ -69,5 +74,6 @@ export function compareModelName(readName: string, boilerModel: BoilerModel): Na
       : getRelation(extraTokens.filter(isNamePart), missingTokens.filter(isNamePart)),
     similarity: totalWeight === 0 ? 0 : 1 - sumBy([...extraTokens, ...missingTokens], getTokenWeight) / totalWeight,
     unmatchedTokenCount: extraTokens.filter(isNamePart).length,
+    hasSharedWord: difference(readTokens, extraTokens).some(isDistinctiveWord),
   };
 }

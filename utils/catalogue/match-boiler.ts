@@ -59,7 +59,7 @@ function isUndisputed(identified: Assessment, assessments: Assessment[], { gcNum
 function isPlausible(assessment: Assessment): boolean {
   const { reason, name, isContradicted } = assessment;
   if (hasExactEvidence(assessment) || (reason === 'NEAR_GC_NUMBER' && !isContradicted)) return true;
-  return name !== null && name.similarity >= MIN_NAME_SIMILARITY;
+  return name !== null && name.similarity >= MIN_NAME_SIMILARITY && (name.hasSharedWord || !isContradicted);
 }
 
 /** Sibling sizes are offered only when no model has the name that was read, because it may have been misread. */

@@ -173,6 +173,15 @@ describe('with the seed catalogue', () => {
     );
   });
 
+  test.each([null, 'Thermwick'])(
+    'returns NONE when only the size and type are known, with make %j',
+    async (manufacturer) => {
+      const reading = { ...EMPTY_READING, manufacturer, model: 'Ember 28 Combi', gcNumber: '47-999-01' };
+
+      expect(await matchBoiler(seedDatabase, reading)).toEqual({ kind: 'NONE' });
+    },
+  );
+
   test('never opens a model of another name when the last GC digit is misread', async () => {
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...seedModels), fc.nat(9), async ({ model, gcNumber }, digit) => {
