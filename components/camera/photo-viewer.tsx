@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { layoutStyles } from '@/components/ui/layout-styles';
-import { SPACING, useAppTheme } from '@/components/ui/theme';
+import { useAppTheme } from '@/components/ui/theme';
 import type { Photo } from '@/utils/photos/image-processor';
 
 const ENLARGED_SCALE = 2;
@@ -39,13 +40,12 @@ export function PhotoViewer({ photo, label }: { photo: Photo; label: string }): 
           resizeMode="contain"
           style={[styles.photo, enlargedStyle]}
         />
-        <IconButton
-          icon={panSteps ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-          label={panSteps ? 'Show whole photo' : 'Enlarge photo'}
-          onPress={() => setPanSteps(panSteps ? null : { x: 0, y: 0 })}
-          style={styles.enlargeButton}
-        />
       </View>
+      <Button
+        icon={panSteps ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+        label={panSteps ? 'Show whole photo' : 'Enlarge photo'}
+        onPress={() => setPanSteps(panSteps ? null : { x: 0, y: 0 })}
+      />
       {panSteps && (
         <View style={layoutStyles.row}>
           {PAN_DIRECTIONS.map(({ x, y, ...button }) => {
@@ -69,6 +69,5 @@ export function PhotoViewer({ photo, label }: { photo: Photo; label: string }): 
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', backgroundColor: 'black' },
-  enlargeButton: { position: 'absolute', right: SPACING.small, bottom: SPACING.small },
   photo: { position: 'absolute', width: '100%', height: '100%' },
 });

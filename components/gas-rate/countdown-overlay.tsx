@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { MAIN_ACTION_HEIGHT, SPACING, useAppTheme } from '@/components/ui/theme';
+import { MAIN_ACTION_HEIGHT, SPACING } from '@/components/ui/theme';
 import { useCountdown } from '@/hooks/gas-rate/use-countdown';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { METER_UNITS } from '@/utils/gas-rate/describe-gas-rate';
-
-const RING_SIZE = 288;
+import { ProgressRing } from './progress-ring';
 
 export function CountdownOverlay({ startedAtMs, alertAtMs }: { startedAtMs: number; alertAtMs: number }): ReactElement {
-  const { palette } = useAppTheme();
   const { measurement, meterType } = useGasRateDraft();
   const dispatch = useDispatchMeasurement();
   const remainingMs = useCountdown(alertAtMs);
@@ -33,15 +30,7 @@ export function CountdownOverlay({ startedAtMs, alertAtMs }: { startedAtMs: numb
     >
       <View style={styles.centered}>
         <View accessible role="timer" aria-label={`${remainingSec} seconds left`}>
-          <Circle
-            size={RING_SIZE}
-            progress={remainingMs / (alertAtMs - startedAtMs)}
-            animated={false}
-            thickness={SPACING.medium}
-            borderWidth={0}
-            color={palette.primary}
-            unfilledColor={palette.divider}
-          />
+          <ProgressRing fraction={remainingMs / (alertAtMs - startedAtMs)} />
           <View style={[StyleSheet.absoluteFill, styles.centered]}>
             <AppText variant="countdown">{remainingSec}</AppText>
           </View>

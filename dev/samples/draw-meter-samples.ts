@@ -4,10 +4,10 @@ import { writeSamples } from './write-samples';
 
 const DIGIT_WIDTH = 92;
 const REGISTER_LEFT = 150;
-const REGISTER_TOP = 150;
+const REGISTER_TOP = 625;
 
 function drawMeter(reading: string, isPointVisible: boolean): Buffer {
-  const canvas = createCanvas(1120, 440);
+  const canvas = createCanvas(1120, 1400);
   const context = canvas.getContext('2d');
   const fillRectangle = (color: string, ...rectangle: [number, number, number, number]): void => {
     context.fillStyle = color;
@@ -26,8 +26,8 @@ function drawMeter(reading: string, isPointVisible: boolean): Buffer {
   );
   if (isPointVisible) drawText('.', REGISTER_LEFT - 17 + 5 * DIGIT_WIDTH, REGISTER_TOP + 118, 124, '#ffffff');
   drawText('m³', 940, REGISTER_TOP + 100, 64, '#141414');
-  drawText('Qmax 6 m³/h   Qmin 0.04 m³/h   Pmax 75 mbar', REGISTER_LEFT, 90, 34, '#141414');
-  drawText('SAMPLE drawn for Flueprint', REGISTER_LEFT, 380, 34, '#141414');
+  drawText('Qmax 6 m³/h   Qmin 0.04 m³/h   Pmax 75 mbar', REGISTER_LEFT, REGISTER_TOP - 60, 34, '#141414');
+  drawText('SAMPLE drawn for Flueprint', REGISTER_LEFT, REGISTER_TOP + 230, 34, '#141414');
   return canvas.toBuffer('image/jpeg', 80);
 }
 
