@@ -14,7 +14,7 @@ const screenProjects = ['android', 'ios'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/tests/screens/support/set-up-native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/screens/support/set-up-environment.ts'],
   moduleNameMapper,
   transformIgnorePatterns: [allowlistPattern.replace('.pnpm|', `.pnpm|${esmPackages}|@shopify|`), ...otherPatterns],
 }));

@@ -1,9 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, notifyManager } from '@tanstack/react-query';
 import initSqlJs from 'sql.js';
 import { fakeCamera } from './fake-camera';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('expo-camera', () => jest.requireActual('./fake-camera'));
+
+// The default is setTimeout(…, 0), which the fake clock delays by 1 ms when it is called during a tick.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 // sql.js loads its WebAssembly with real timers.
 beforeAll(() => initSqlJs());
