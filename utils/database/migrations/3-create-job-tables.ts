@@ -1,1 +1,60 @@
-export const createJobTables: string[] = [];
+export const createJobTables = [
+  // boiler_model_id has no foreign key, so that no catalogue change reaches a job.
+  // notes is last, so that a search reads none of a long note's pages.
+  `CREATE TABLE jobs (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    status TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    job_date TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    completed_at TEXT,
+    amended_at TEXT,
+    address_label TEXT NOT NULL,
+    boiler_model_id TEXT,
+    scan_record_id TEXT,
+    boiler TEXT NOT NULL,
+    boiler_age TEXT NOT NULL,
+    serial TEXT NOT NULL,
+    normalized_serial TEXT NOT NULL,
+    fd_code TEXT NOT NULL,
+    safety_outcome TEXT NOT NULL,
+    notes TEXT NOT NULL
+  )`,
+  `CREATE INDEX jobs_job_date ON jobs (job_date, id)`,
+  `CREATE INDEX jobs_status ON jobs (status, job_date, id)`,
+  `CREATE INDEX jobs_normalized_serial ON jobs (normalized_serial)`,
+  `CREATE TABLE checklist_entries (
+    job_id TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+    item_id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    section TEXT NOT NULL,
+    text TEXT NOT NULL,
+    is_safety_item INTEGER NOT NULL,
+    result TEXT NOT NULL,
+    measurements TEXT NOT NULL,
+    note TEXT NOT NULL,
+    PRIMARY KEY (job_id, item_id)
+  ) WITHOUT ROWID`,
+  `CREATE TABLE gas_rate_tests (
+    sequence INTEGER PRIMARY KEY,
+    id TEXT NOT NULL,
+    job_id TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+    created_at TEXT NOT NULL,
+    meter_type TEXT NOT NULL,
+    start_reading TEXT,
+    end_reading TEXT,
+    dial_volume_ft3 REAL,
+    duration_sec REAL NOT NULL,
+    gas_type TEXT NOT NULL,
+    cv_mj REAL NOT NULL,
+    m3_per_hour REAL NOT NULL,
+    gross_kw REAL NOT NULL,
+    net_kw REAL NOT NULL,
+    expected_net_kw REAL,
+    is_expected_rate_confirmed INTEGER NOT NULL,
+    deviation_pct REAL,
+    UNIQUE (job_id, id)
+  )`,
+];

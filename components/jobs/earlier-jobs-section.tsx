@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Section } from '@/components/ui/section';
+import { useJobsBySerial } from '@/hooks/jobs/use-jobs';
+import { JobRow } from './job-row';
+import { openJob } from './open-job';
+
+export function EarlierJobsSection({ serial }: { serial: string | null }): ReactElement | null {
+  const jobsQuery = useJobsBySerial(serial);
+  if (jobsQuery.isPending || jobsQuery.data?.length === 0) return null;
+
+  return (
+    <Section title="Earlier jobs on this boiler">
+      <QueryFallback query={jobsQuery} errorTitle="Couldn't load earlier jobs" />
+      {jobsQuery.data?.map((job) => (
+        <JobRow key={job.id} job={job} onSelect={openJob} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { FullJob } from '@/utils/jobs/job';
+import { CompletedJob } from './completed/completed-job';
+import { JobEditor } from './editor/job-editor';
+import { JobLoader, type JobRouteProps } from './job-loader';
+
+function renderJob(job: FullJob): ReactElement {
+  if (job.status === 'completed') return <CompletedJob job={job} />;
+  // Another type has another checklist, so it needs a new form.
+  return <JobEditor key={`${job.id} ${job.type}`} job={job} />;
+}
+
+export function JobScreen({ jobId }: JobRouteProps): ReactElement {
+  return <JobLoader jobId={jobId} renderScreen={renderJob} />;
+}

@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
+import { BLANK_DRAFT } from '@/hooks/gas-rate/use-stored-gas-rate-form';
+import { useServices } from '@/hooks/use-services';
+import { deletePersonalSettings, deleteUserRecords } from '@/utils/backup/user-data-repository';
+
+/** Every step can be repeated, so a run that fails midway is finished by the next. */
+export function useDeleteAllData(): UseMutationResult<void, Error, void> {
+  const { database, settingsStorage, fileExporter, imageProcessor } = useServices();
+  const queryClient = useQueryClient();
+  const gasRateForm = useGasRateForm();
+
+  return useMutation({
+    mutationFn: async () => {
+      // Files go first: on a full phone, SQLite needs the space to delete rows.
+      fileExporter.deleteExportedFiles();
+      imageProcessor.deleteAllPhotos();
+      await deleteUserRecords(database);
+      gasRateForm.reset(BLANK_DRAFT);
+      await deletePersonalSettings(settingsStorage);
+    },
+    onSettled: () => {
+      // An unconfirmed scan exists only in these caches.
+      queryClient.removeQueries({ queryKey: ['scanRecords'] });
+      queryClient.removeQueries({ type: 'inactive' });
+      queryClient.getMutationCache().clear();
+      void queryClient.invalidateQueries();
+    },
+    meta: { errorMessage: "Couldn't delete everything – try again" },
+  });
+}

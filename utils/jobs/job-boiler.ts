@@ -1,0 +1,73 @@
+import { pick } from 'es-toolkit/object';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { formatBoilerName } from '@/utils/catalogue/describe-boiler';
+import type { AgeEvidence } from '@/utils/manufacture-date/get-boiler-age';
+import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
+import { EMPTY_BADGE_READING, type ScanRecord } from '@/utils/scan/scan-record';
+import type { BoilerSnapshot, Job } from './job';
+
+/** What another screen knows of a boiler. `scanRecord` need not be stored yet. */
+export interface BoilerSource {
+  boilerModel: BoilerModel | null;
+  scanRecord: ScanRecord | null;
+}
+
+export type JobBoiler = Pick<Job, 'boilerModelId' | 'scanRecordId' | 'boiler' | 'serial' | 'fdCode'>;
+
+function createBoilerSnapshot({ boilerModel, scanRecord }: BoilerSource): BoilerSnapshot | null {
+  const { manufacturer, model, gcNumber } = scanRecord ?? EMPTY_BADGE_READING;
+  if (boilerModel) {
+    const facts = pick(boilerModel, ['manufacturer', 'model', 'fuel', 'boilerType', 'yearFrom', 'yearTo', 'fdRuleId']);
+    return { ...facts, gcNumber: boilerModel.gcNumber ?? gcNumber };
+  }
+  if (!manufacturer && !model && !gcNumber) return null;
+  return { manufacturer, model, gcNumber, fuel: null, boilerType: null, yearFrom: null, yearTo: null, fdRuleId: null };
+}
+
+export function toJobBoiler(source: BoilerSource): JobBoiler {
+  return {
+    boilerModelId: source.boilerModel?.id ?? null,
+    scanRecordId: source.scanRecord?.id ?? null,
+    boiler: createBoilerSnapshot(source),
+    serial: source.scanRecord?.serial ?? '',
+    fdCode: source.scanRecord?.fdCode ?? '',
+  };
+}
+
+function isDifferentModel(first: JobBoiler, second: JobBoiler): boolean {
+  if (!first.boiler || !second.boiler) return false;
+  if (first.boilerModelId && second.boilerModelId) return first.boilerModelId !== second.boilerModelId;
+  return (
+    first.boiler.gcNumber !== second.boiler.gcNumber ||
+    formatBoilerName(first.boiler)?.toLowerCase() !== formatBoilerName(second.boiler)?.toLowerCase()
+  );
+}
+
+function isDifferentCode(first: string, second: string): boolean {
+  return first !== '' && second !== '' && normalizeSerialNumber(first) !== normalizeSerialNumber(second);
+}
+
+/** Whether the model, serial number or FD code differs. What only one of them has is no difference. */
+export function isDifferentBoiler(first: JobBoiler, second: JobBoiler): boolean {
+  return (
+    isDifferentModel(first, second) ||
+    isDifferentCode(first.serial, second.serial) ||
+    isDifferentCode(first.fdCode, second.fdCode)
+  );
+}
+
+/** Fills in what `current` lacks from `incoming`, which must not be a different boiler. */
+export function mergeJobBoilers(current: JobBoiler, incoming: JobBoiler): JobBoiler {
+  const { boilerModelId, boiler } = current.boilerModelId || !incoming.boiler ? current : incoming;
+  return {
+    boilerModelId,
+    boiler,
+    scanRecordId: current.scanRecordId ?? incoming.scanRecordId,
+    serial: current.serial || incoming.serial,
+    fdCode: current.fdCode || incoming.fdCode,
+  };
+}
+
+export function getAgeEvidence({ boiler, boilerModelId, serial, fdCode }: JobBoiler): AgeEvidence {
+  return { manufacturer: boiler?.manufacturer ?? null, boilerModel: boilerModelId ? boiler : null, serial, fdCode };
+}
