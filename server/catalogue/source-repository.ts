@@ -40,13 +40,14 @@ export async function saveSourceModels(database: ServerDatabase, models: SourceM
   }
 }
 
-/** For a source that is supplied whole: a row that `models` lacks is dropped. */
+/** Drops each row of `source` that `models` lacks. A deleted row is kept, so that it goes on hiding its duplicates. */
 export async function replaceSourceModels(
   database: ServerDatabase,
   source: 'seed' | 'pcdb',
   models: SourceModel[],
 ): Promise<void> {
-  await database.deleteFrom('sourceModels').where('source', '=', source).execute();
+  const deletedIds = database.selectFrom('sourceModelDeletions').select('id');
+  await database.deleteFrom('sourceModels').where('source', '=', source).where('id', 'not in', deletedIds).execute();
   await saveSourceModels(database, models);
 }
 

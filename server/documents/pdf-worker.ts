@@ -9,6 +9,7 @@ type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
 /** A manual lists its GC numbers on or just behind its cover. Later pages name other boilers and spare parts. */
 const FIRST_PAGE_COUNT = 4;
+const END_MARKER_SEARCH_BYTES = 4096;
 
 async function readPageText(pdf: PdfDocument, pageNumber: number): Promise<string> {
   const page = await pdf.getPage(pageNumber);
@@ -20,6 +21,9 @@ async function readPageText(pdf: PdfDocument, pageNumber: number): Promise<strin
 async function readPdf(filePath: string): Promise<PdfReading> {
   // Outside the try block: a failure to read the file or to load the parser does not mean that the PDF is damaged.
   const [bytes] = await Promise.all([readFile(filePath), getResolvedPDFJS()]);
+  // The first pages of a linearised PDF parse even when the rest of its download is missing.
+  if (!bytes.includes('%%EOF', -END_MARKER_SEARCH_BYTES)) return { kind: 'DAMAGED', cause: 'truncated, or not a PDF' };
+
   let pdf: PdfDocument | undefined;
   try {
     pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });

@@ -77,6 +77,16 @@ test('does not bring a deleted seed row back as its PCDB duplicate', async () =>
   expect(await catalogue.listModelIds()).toEqual([]);
 });
 
+test('keeps the PCDB duplicate of a deleted seed row hidden when a later seed drops that row', async () => {
+  await catalogue.importSeed([{ id: 'seed-a', gcNumber: '47-999-01' }]);
+  await catalogue.importPcdb([{ boilerId: '47-999-01' }]);
+  await catalogue.importCsv('id,delete\nseed-a,yes');
+
+  await catalogue.importSeed([]);
+
+  expect(await catalogue.listModelIds()).toEqual([]);
+});
+
 test('keeps a PCDB row deleted after a PCDB re-import', async () => {
   await catalogue.importPcdb([{ productIndex: '1' }, { productIndex: '2' }]);
   await catalogue.importCsv('id,delete\npcdb-1,yes');

@@ -39,7 +39,8 @@ describe('detection', () => {
     [['Other make 47-999-01'], 'names 47-999-01 but not its make, Baxi'],
     [['Baxi 47-000-00'], 'no known GC number'],
     [[''], 'scanned: its first pages hold no text'],
-    ['<html>Not found</html>', 'damaged: Invalid PDF structure.'],
+    ['<html>Not found</html>', 'damaged: truncated, or not a PDF'],
+    ['%PDF-1.7 no objects %%EOF', 'damaged: Invalid PDF structure.'],
   ])('reports the content %j as "%s"', async (content, reason) => {
     const { unlinkedFiles } = await importFiles({ 'manual.pdf': content });
 
@@ -50,6 +51,14 @@ describe('detection', () => {
     const { unlinkedFiles } = await importFiles({ 'manual.pdf': await drawPasswordProtectedPdf() });
 
     expect(unlinkedFiles).toEqual([{ filePath: 'manual.pdf', reason: 'encrypted: it needs a password' }]);
+  });
+
+  test('does not link a truncated PDF whose cover still parses', async () => {
+    const bytes = await (await drawPdf(['Baxi 47-999-01'])).save();
+
+    await importFiles({ 'manual.pdf': bytes.subarray(0, -3) });
+
+    expect(await listLinkedModelIds()).toEqual([]);
   });
 
   test('continues after a damaged file', async () => {
