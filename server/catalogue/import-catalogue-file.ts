@@ -91,6 +91,18 @@ async function importOperatorCsv(
   return summarizeImport({ ...file, deletions, skippedRows: [...file.skippedRows, ...skippedDeletions] }, result);
 }
 
+/** PostgreSQL refuses a NUL or half of a surrogate pair in JSON, and no other control character belongs in a name. */
+function skipUnprintableRows(file: CatalogueFile): CatalogueFile {
+  const [unprintableRows, rows] = partition(file.rows, ({ boilerModel }) =>
+    /[\p{Cc}\p{Cs}]/u.test(`${boilerModel.manufacturer} ${boilerModel.model}`),
+  );
+  const skippedRows = unprintableRows.map(({ lineNumber }) => ({
+    lineNumber,
+    reason: 'a name has a control character',
+  }));
+  return { ...file, rows, skippedRows: [...file.skippedRows, ...skippedRows] };
+}
+
 /** Imports a PCDB file, which replaces the previous one, or an operator's CSV, which adds to the previous ones. */
 export async function importCatalogueFile(
   database: ServerDatabase,
@@ -98,7 +110,8 @@ export async function importCatalogueFile(
   options: ChangeOptions,
 ): Promise<CatalogueImportSummary> {
   const isPcdb = isPcdbFile(bytes);
-  const file = isPcdb ? parsePcdb(bytes) : parseCatalogueCsv(bytes);
-  if (file.kind === 'REFUSED') throw new OperatorError(`Nothing was imported: ${file.reason}`);
+  const parsedFile = isPcdb ? parsePcdb(bytes) : parseCatalogueCsv(bytes);
+  if (parsedFile.kind === 'REFUSED') throw new OperatorError(`Nothing was imported: ${parsedFile.reason}`);
+  const file = skipUnprintableRows(parsedFile);
   return isPcdb ? importPcdb(database, file, options) : importOperatorCsv(database, file, options);
 }

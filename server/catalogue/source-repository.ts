@@ -3,7 +3,7 @@ import { ROWS_PER_STATEMENT, type ServerDatabase } from '@/server/database/serve
 import type { SourceDocument } from '@/server/documents/source-document';
 import type { SourceFdRule, SourceModel } from './catalogue-row';
 
-export interface CatalogueSources {
+interface CatalogueSources {
   models: SourceModel[];
   deletedModelIds: Set<string>;
   fdRules: SourceFdRule[];

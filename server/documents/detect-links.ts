@@ -8,7 +8,7 @@ import type { ModelLink } from './source-document';
 
 const MANUFACTURER_WORD_COUNTS = [1, 2, 3, 4];
 
-export type LinkDetection = { kind: 'FOUND'; links: ModelLink[] } | { kind: 'NONE'; reason: string };
+type LinkDetection = { kind: 'FOUND'; links: ModelLink[] } | { kind: 'NONE'; reason: string };
 
 function getManufacturerKey(name: string): string {
   return tokenize(normalizeManufacturer(name)).join('');

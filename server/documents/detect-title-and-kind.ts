@@ -29,8 +29,8 @@ function findFirstKind(text: string): DocumentKind | undefined {
   return minBy(matches, (match) => match.index)?.kind;
 }
 
-/** PostgreSQL refuses a NUL or half of a surrogate pair in JSON, and PDF metadata can hold either. */
-function cleanTitle(text: string): string {
+/** PostgreSQL refuses a NUL or half of a surrogate pair in JSON, and a title can hold either. */
+export function cleanTitle(text: string): string {
   return collapseWhitespace(text.slice(0, MAX_TITLE_LENGTH).replace(/[\p{C}_]/gu, ' '));
 }
 

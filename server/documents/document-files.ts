@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { SourceDocument } from './source-document';
 
-export type FileDigest = Pick<SourceDocument, 'contentHash' | 'sizeBytes'>;
+type FileDigest = Pick<SourceDocument, 'contentHash' | 'sizeBytes'>;
 
 export function getStoredFileName(contentHash: string): string {
   return `${contentHash}.pdf`;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { booleanCellSchema, gcNumberCellSchema, textCellSchema } from '@/server/catalogue-files/cell-schemas';
 import { readSpreadsheet, type FileRefusal } from '@/server/catalogue-files/read-spreadsheet';
 import { documentKindSchema } from '@/utils/documents/catalogue-document';
+import { cleanTitle } from './detect-title-and-kind';
 import type { ModelIndex } from './model-index';
 import { NO_OVERRIDE, type DocumentOverride, type ModelLink } from './source-document';
 
@@ -23,7 +24,7 @@ const rowSchema = z.object({
   file: z.string().transform(normalizeFilePath),
   modelId: z.string(),
   gcNumber: gcNumberCellSchema,
-  title: z.union([emptyCellSchema, textCellSchema]),
+  title: z.union([emptyCellSchema, textCellSchema.transform((cell) => cleanTitle(cell) || null)]),
   kind: z.union(
     [emptyCellSchema, z.string().toLowerCase().pipe(documentKindSchema)],
     `must be one of ${documentKindSchema.options.join(', ')}`,

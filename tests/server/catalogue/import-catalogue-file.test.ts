@@ -88,6 +88,12 @@ test('skips the deletion of an unknown id', async () => {
   expect(summary.skippedRows).toEqual([{ lineNumber: 2, reason: 'no model has id "misspelt"' }]);
 });
 
+test('skips a row whose name holds a NUL', async () => {
+  const summary = await catalogue.importCsv('id,make,model\na,Baxi,A\u0000B');
+
+  expect(summary.skippedRows).toEqual([{ lineNumber: 2, reason: 'a name has a control character' }]);
+});
+
 test('refuses a PCDB file without a gas boiler', async () => {
   await expect(catalogue.importPcdb([{ fuel: '4' }])).rejects.toThrow('no gas or LPG boiler');
 });
