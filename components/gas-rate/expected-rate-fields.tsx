@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { DecimalField } from '@/components/ui/decimal-field';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -8,6 +8,12 @@ export function ExpectedRateFields({ error }: { error: string | undefined }): Re
   const { expectedKw, isExpectedGross, isExpectedConfirmed } = useGasRateDraft();
   const { setValue } = useGasRateForm();
   const isCatalogueFigure = expectedKw !== '' && !isExpectedConfirmed;
+  const [hasTappedConfirm, setHasTappedConfirm] = useState(false);
+
+  function confirmCatalogueFigure(): void {
+    setHasTappedConfirm(true);
+    setValue('isExpectedConfirmed', true);
+  }
 
   function changeExpectedKw(text: string): void {
     setValue('expectedKw', text);
@@ -28,13 +34,13 @@ export function ExpectedRateFields({ error }: { error: string | undefined }): Re
         onChangeText={changeExpectedKw}
       />
       {isCatalogueFigure ? (
-        <Button icon="check-bold" label="Matches the badge" onPress={() => setValue('isExpectedConfirmed', true)} />
+        <Button icon="check-bold" label="Matches the badge" onPress={confirmCatalogueFigure} />
       ) : (
         <SwitchRow
           label="Badge figure is gross"
           hint="Converts it to net"
           isOn={isExpectedGross}
-          isUnderLastTap
+          isUnderLastTap={hasTappedConfirm}
           onChange={(isOn) => setValue('isExpectedGross', isOn)}
         />
       )}

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
+const AXE_RULES = [
+  // 7:1
+  'color-contrast-enhanced',
+  'color-contrast',
+  'button-name',
+  'aria-command-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
+  'image-alt',
+  'label',
+];
+
+/** Runs in the page. */
+function findLayoutProblems() {
+  const problems = [];
+  const isDisplayed = (element) => element.getClientRects().length > 0;
+
+  const controls = document.querySelectorAll('button, input, textarea, [role=button], [role=radio], [role=switch]');
+  for (const control of Array.from(controls).filter(isDisplayed)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < 56) problems.push(`${control.ariaLabel} is ${width} × ${height} dp`);
+  }
+
+  for (const text of Array.from(document.querySelectorAll('[dir]')).filter(isDisplayed)) {
+    const isClipped = text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1;
+    if (isClipped && text.tagName !== 'INPUT') problems.push(`"${text.textContent}" is clipped`);
+    if (parseFloat(getComputedStyle(text).fontSize) < 14) problems.push(`"${text.textContent}" is under 14 sp`);
+  }
+  return problems;
+}
+
+/** Returns the screen's faults in touch target size, clipping, text size, contrast and labelling. */
+export async function auditScreen(page) {
+  if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate(
+    (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }).then((results) => results.violations),
+    AXE_RULES,
+  );
+  const axeProblems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  return [...(await page.evaluate(findLayoutProblems)), ...axeProblems];
+}
