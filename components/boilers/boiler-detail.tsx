@@ -1,11 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { openGasRate } from '@/components/gas-rate/open-gas-rate';
+import { EarlierJobsSection } from '@/components/jobs/earlier-jobs-section';
+import { openJob } from '@/components/jobs/open-job';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { Screen } from '@/components/ui/screen';
 import { useRecordRecentBoiler } from '@/hooks/catalogue/use-recent-boilers';
+import { useStartJob } from '@/hooks/jobs/use-job-mutations';
 import { useUnitDetails } from '@/hooks/scan/use-unit-details';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import type { ScanRecord } from '@/utils/scan/scan-record';
@@ -19,26 +22,35 @@ interface BoilerDetailProps {
 
 export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): ReactElement {
   const { form, fields, submitScanRecord } = useUnitDetails(boilerModel, scanRecord);
+  const startMutation = useStartJob();
   useRecordRecentBoiler(boilerModel.id);
-
-  function openGasRate(): void {
-    router.push({
-      pathname: '/gas-rate',
-      params: { boilerModelId: boilerModel.id, scanRecordId: submitScanRecord()?.id },
-    });
-  }
 
   return (
     <Screen
       title="Boiler Detail"
       footer={
         <View style={layoutStyles.wrappingRow}>
-          <Button icon="meter-gas-outline" label="Gas Rate" style={layoutStyles.wrappingCell} onPress={openGasRate} />
+          <Button
+            icon="meter-gas-outline"
+            label="Gas Rate"
+            style={layoutStyles.wrappingCell}
+            onPress={() => openGasRate({ boilerModelId: boilerModel.id, scanRecordId: submitScanRecord()?.id })}
+          />
+          <Button
+            variant="main"
+            label="Start job"
+            isBusy={startMutation.isPending}
+            style={layoutStyles.wrappingCell}
+            onPress={() =>
+              startMutation.mutate({ boilerModel, scanRecord: submitScanRecord() }, { onSuccess: openJob })
+            }
+          />
         </View>
       }
     >
       <BoilerFactsCard boilerModel={boilerModel} />
       <BoilerAgeSection form={form} evidence={{ ...fields, manufacturer: boilerModel.manufacturer, boilerModel }} />
+      <EarlierJobsSection serial={fields.serial} />
       <DiscardGuard
         isActive={form.formState.dirtyFields.serial === true}
         title="Discard the serial number?"

@@ -29,6 +29,7 @@ export function HomeScreen(): ReactElement {
         <HomeTile icon="line-scan" label="Scan Badge" tone="primary" href="/scan" />
         <HomeTile icon="magnify" label="Search" href="/search" />
         <HomeTile icon="meter-gas-outline" label="Gas Rate" href="/gas-rate" />
+        <HomeTile icon="clipboard-check-outline" label="Jobs" href="/jobs" />
         <Button
           icon="calendar-search"
           label="FD Decoder"

@@ -5,10 +5,10 @@ import { layoutStyles } from '@/components/ui/layout-styles';
 import { useSaveScanRecord } from '@/hooks/scan/use-scan-record';
 import type { ScanRecord } from '@/utils/scan/scan-record';
 import { PickListSheet } from './pick-list-sheet';
-import type { ReviewedScan, SubmitScan } from './reviewed-scan';
+import type { ReviewedScan, ScanActionProps } from './reviewed-scan';
 
 /** Saves the scan, then opens its boiler, or the pick list when the match is not exact. */
-export function MatchButton({ submitScan, onSaved }: { submitScan: SubmitScan; onSaved: () => void }): ReactElement {
+export function MatchButton({ submitScan, onSaved }: ScanActionProps): ReactElement {
   const saveMutation = useSaveScanRecord();
   const [inexactScan, setInexactScan] = useState<ReviewedScan | null>(null);
 

@@ -12,3 +12,9 @@ export interface ReviewedScan {
 
 /** Validates and matches Scan Result's fields. It calls `onReviewed` only when they are valid. */
 export type SubmitScan = (onReviewed: (scan: ReviewedScan) => void) => void;
+
+export interface ScanActionProps {
+  submitScan: SubmitScan;
+  /** Called once the fields are stored, so that Back no longer asks about them. */
+  onSaved: () => void;
+}

@@ -1,14 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { BoilerRow } from '@/components/boilers/boiler-row';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
-import { IconButton } from '@/components/ui/icon-button';
 import { MessageState } from '@/components/ui/message-state';
 import { QueryFallback } from '@/components/ui/query-fallback';
-import { TextField } from '@/components/ui/text-field';
-import { SPACING } from '@/components/ui/theme';
+import { SearchField } from '@/components/ui/search-field';
 import { useBoilerSearch } from '@/hooks/catalogue/use-boiler-search';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import { formatCount } from '@/utils/text/format-count';
@@ -43,18 +40,13 @@ export function BoilerSearch({
 
   return (
     <>
-      <View style={styles.searchBox}>
-        <TextField
-          label="Search boilers"
-          placeholder="Name or GC number"
-          autoFocus
-          autoCapitalize="none"
-          returnKeyType="search"
-          value={query}
-          accessory={query !== '' && <IconButton icon="close" label="Clear search" onPress={() => setQuery('')} />}
-          onChangeText={setQuery}
-        />
-      </View>
+      <SearchField
+        label="Search boilers"
+        placeholder="Name or GC number"
+        autoFocus
+        value={query}
+        onChangeText={setQuery}
+      />
       <CardList
         items={boilerModels}
         scrollResetKey={query}
@@ -89,7 +81,3 @@ export function BoilerSearch({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchBox: { paddingHorizontal: SPACING.medium, paddingVertical: SPACING.small },
-});

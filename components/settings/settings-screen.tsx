@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BackupSection } from '@/components/backup/backup-section';
+import { DeleteAllDataButton } from '@/components/backup/delete-all-data-button';
+import { EngineerDetailsSection } from '@/components/jobs/engineer-details-section';
 import { AppText } from '@/components/ui/app-text';
 import { LinkCard } from '@/components/ui/link-card';
 import { Screen } from '@/components/ui/screen';
@@ -24,7 +27,9 @@ export function SettingsScreen(): ReactElement {
           onChange={(isOn) => updateSettings({ highContrast: isOn })}
         />
       </Section>
+      <EngineerDetailsSection />
       <CatalogueSection />
+      <BackupSection />
       <LinkCard
         icon="information-outline"
         label="About, data sources and privacy"
@@ -32,6 +37,7 @@ export function SettingsScreen(): ReactElement {
       >
         <AppText variant="strong">About, data sources and privacy</AppText>
       </LinkCard>
+      <DeleteAllDataButton />
     </Screen>
   );
 }

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { openJob } from '@/components/jobs/open-job';
+import { SaveToJobSheet } from '@/components/jobs/save-to-job-sheet';
+import { Button } from '@/components/ui/button';
+import { layoutStyles } from '@/components/ui/layout-styles';
+import type { ReviewedScan, ScanActionProps } from './reviewed-scan';
+
+export function SaveScanButton({ submitScan, onSaved }: ScanActionProps): ReactElement {
+  const [scan, setScan] = useState<ReviewedScan | null>(null);
+
+  function showJob(jobId: string): void {
+    setScan(null);
+    onSaved();
+    openJob(jobId);
+  }
+
+  return (
+    <>
+      <Button label="Save to job" style={layoutStyles.wrappingCell} onPress={() => submitScan(setScan)} />
+      {scan && (
+        <SaveToJobSheet
+          boilerModel={scan.boilerModel}
+          scanRecord={scan.scanRecord}
+          onSaved={showJob}
+          onDismiss={() => setScan(null)}
+        />
+      )}
+    </>
+  );
+}
