@@ -46,11 +46,7 @@ export function GasRateForm({ onNewTest }: { onNewTest: () => void }): ReactElem
       title="Gas Rate"
       scrollViewRef={scrollViewRef}
       footer={
-        result ? (
-          <ResultActions result={result} onSaved={startNewTest} />
-        ) : (
-          <StartTimingButton onRefused={() => showFirstFields(true)} />
-        )
+        result ? <ResultActions result={result} /> : <StartTimingButton onRefused={() => showFirstFields(true)} />
       }
     >
       <DraftNotices draft={draft} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OpenJobCard } from '@/components/jobs/open-job-card';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.push('/fd-decoder')}
         />
       </View>
+      <OpenJobCard />
       <RecentBoilersSection />
     </Screen>
   );
