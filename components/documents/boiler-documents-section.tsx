@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmDeleteSheet } from '@/components/ui/confirm-delete-sheet';
+import { Notice } from '@/components/ui/notice';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Section } from '@/components/ui/section';
+import { useDetachPdf } from '@/hooks/documents/use-added-pdfs';
+import { useModelDocuments } from '@/hooks/documents/use-documents';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { needsDownload, type LibraryDocument } from '@/utils/documents/library-document';
+import { AddManualButtons } from './add-manual-buttons';
+import { DocumentCard } from './document-card';
+import { LowStorageNotice } from './low-storage-notice';
+
+export function BoilerDocumentsSection({ boilerModel }: { boilerModel: BoilerModel }): ReactElement {
+  const documentsQuery = useModelDocuments(boilerModel.id);
+  const detachPdf = useDetachPdf();
+  const [pdfToRemove, setPdfToRemove] = useState<LibraryDocument | null>(null);
+  const documents = documentsQuery.data;
+
+  return (
+    <Section title="Manuals">
+      <QueryFallback query={documentsQuery} errorTitle="Couldn't load the manuals" />
+      {documents?.length === 0 && (
+        <Notice
+          icon="file-search-outline"
+          message="No manual for this boiler yet"
+          detail="Save the manufacturer's PDF to this phone, then add it here. It will open with no signal."
+        />
+      )}
+      {documents?.some(needsDownload) && <LowStorageNotice />}
+      {documents?.map((document) => (
+        <DocumentCard
+          key={document.id}
+          document={document}
+          deleteAction={
+            document.origin === 'added' ? { label: 'Remove', onPress: () => setPdfToRemove(document) } : null
+          }
+        />
+      ))}
+      {documents && <AddManualButtons boilerModel={boilerModel} />}
+      {pdfToRemove && (
+        <ConfirmDeleteSheet
+          title="Remove this PDF?"
+          message={`“${pdfToRemove.title}” will be removed from this model. Other models that use it keep it, and your original file stays where it is.`}
+          confirmLabel="Remove PDF"
+          onDismiss={() => setPdfToRemove(null)}
+          onConfirm={() => {
+            setPdfToRemove(null);
+            detachPdf(pdfToRemove);
+          }}
+        />
+      )}
+    </Section>
+  );
+}

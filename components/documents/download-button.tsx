@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { useCancelDownloads, useEnqueueDownloads } from '@/hooks/documents/use-download-actions';
+import { isDownloadPending, isOutdated, type LibraryDocument } from '@/utils/documents/library-document';
+
+interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'style' | 'isUnderLastTap'> {
+  document: LibraryDocument;
+}
+
+function getAction(document: LibraryDocument): Pick<ButtonProps, 'label' | 'icon'> {
+  if (isDownloadPending(document)) return { label: 'Cancel download', icon: 'close' };
+  if (document.downloadState === 'failed') return { label: 'Retry', icon: 'refresh' };
+  return { label: isOutdated(document) ? 'Update' : 'Download', icon: 'download' };
+}
+
+/** One button in every state, so that the second tap of a double tap on Download does not cancel it. */
+export function DownloadButton({ document, variant, ...buttonProps }: DownloadButtonProps): ReactElement {
+  const enqueueDownloads = useEnqueueDownloads();
+  const cancelDownloads = useCancelDownloads();
+  const isPending = isDownloadPending(document);
+  const { label, icon } = getAction(document);
+
+  return (
+    <Button
+      label={label}
+      aria-label={`${label}: ${document.title}`}
+      icon={icon}
+      variant={isPending ? 'secondary' : variant}
+      {...buttonProps}
+      onPress={() => (isPending ? cancelDownloads([document]) : enqueueDownloads([document]))}
+    />
+  );
+}

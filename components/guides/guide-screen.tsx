@@ -1,0 +1,44 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { ChoiceGroup, type Choice } from '@/components/ui/choice-group';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { GUIDES } from '@/utils/guides/guides';
+import { GasRateLookup } from './gas-rate-lookup';
+import { GuideSectionView } from './guide-section-view';
+
+type GuidePart = 'procedure' | 'reference';
+
+const PART_CHOICES: Choice<GuidePart>[] = [
+  { value: 'procedure', label: 'Steps' },
+  { value: 'reference', label: 'Tables' },
+];
+
+export function GuideScreen({ guideId }: { guideId: string | undefined }): ReactElement {
+  const [part, setPart] = useState<GuidePart>('procedure');
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const guide = GUIDES.find(({ id }) => id === guideId);
+  if (!guide) return <NotFoundScreen title="Guide not found" detail="Open any boiler to see the guides." />;
+
+  function showPart(newPart: GuidePart): void {
+    setPart(newPart);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      title={guide.title}
+      scrollViewRef={scrollViewRef}
+      footer={
+        <ChoiceGroup label="Part of the guide" isLabelHidden choices={PART_CHOICES} value={part} onChange={showPart} />
+      }
+    >
+      <Notice message="General guidance" detail="The manufacturer's instructions come first." />
+      {guide.id === 'gas-rating' && part === 'reference' && <GasRateLookup />}
+      {guide[part].map((section) => (
+        <GuideSectionView key={section.title} section={section} />
+      ))}
+    </Screen>
+  );
+}
