@@ -94,7 +94,7 @@ export function finishActiveDownload(database: AppDatabase, failure: DownloadFai
       .returning(['documentId', 'contentHash'])
       .executeTakeFirst();
     // If a sync changed the document during the download, this row is all that links the file to it.
-    if (copy && !failure) await transaction.replaceInto('documentCopies').values(copy).execute();
+    if (copy && !failure) await transaction.insertInto('documentCopies').orIgnore().values(copy).execute();
     return copy !== undefined;
   });
 }

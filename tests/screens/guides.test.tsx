@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
+import { createTestServices } from './support/create-test-services';
+import { renderApp } from './support/render-app';
+import { tapControl } from './support/user-actions';
+
+test.each(['Annual service', 'Commissioning', 'Fault finding', 'Gas rating'])(
+  "the %s guide opens offline from a boiler, and defers to the manufacturer's instructions",
+  async (title) => {
+    const services = await createTestServices();
+    services.network.setSwitch('offline', true);
+    await renderApp('/boilers/worcester-bosch-greenstar-25cdi', services);
+
+    await tapControl(`${title} guide`);
+
+    expect(screen.getByText("The manufacturer's instructions come first.")).toBeOnTheScreen();
+  },
+);
+
+test('the look-up table uses the calorific value from Settings', async () => {
+  const settingsStorage = createInMemoryStorage({ settings: '{"defaultCv":40}' });
+  await renderApp('/guides/gas-rating', { ...(await createTestServices()), settingsStorage });
+
+  await tapControl('Tables');
+
+  expect(screen.getByLabelText('m³ in 60 s: 0.030, m³/h: 1.80, Gross kW: 20.00, Net kW: 18.02')).toBeOnTheScreen();
+});
+
+test('the look-up table follows the chosen gas and meter', async () => {
+  await renderApp('/guides/gas-rating');
+
+  for (const label of ['Tables', 'LPG', 'Meter and test', 'Imperial, 1 ft³ dial']) await tapControl(label);
+
+  expect(screen.getByLabelText('1 ft³ turn: 100 s, m³/h: 1.02, Gross kW: 27.09, Net kW: 24.85')).toBeOnTheScreen();
+});
+
+test('an unknown id shows "Guide not found"', async () => {
+  await renderApp('/guides/constructor');
+
+  expect(screen.getByText('Guide not found')).toBeOnTheScreen();
+});
