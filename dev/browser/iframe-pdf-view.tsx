@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from 'pdf-lib/dist/pdf-lib.min.js';
 import { useEffect, useState, type ReactElement } from 'react';
 import { usePdfViewport } from '@/dev/fakes/use-pdf-viewport';
 import type { PdfViewProps } from '@/utils/documents/pdf-view-props';

@@ -39,11 +39,11 @@ test('Cancel returns an active download to "Not downloaded"', async () => {
 test.each([
   ['Retry', () => tapControls('Retry: Servicing')],
   ['returning to the app', () => setAppState('background').then(() => setAppState('active'))],
-])('%s completes a download that failed midway', async (_description, retryDownload) => {
+])('%s completes a download that lost its connection', async (_description, retryDownload) => {
   const { network } = await renderWithManuals(BOILER_ROUTE);
-  network.setSwitch('failDownloadMidway', true);
+  network.setSwitch('networkError', true);
   await tapControls('Download: Servicing');
-  network.setSwitch('failDownloadMidway', false);
+  network.setSwitch('networkError', false);
 
   await retryDownload();
 
