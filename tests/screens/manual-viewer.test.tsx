@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
-import { BOILER_ROUTE, publishManuals, renderWithManuals, setOffline, tapControls } from './support/render-with-manuals';
+import {
+  BOILER_ROUTE,
+  publishManuals,
+  renderWithManuals,
+  setOffline,
+  tapControls,
+} from './support/render-with-manuals';
 import { typeText } from './support/user-actions';
 
 const MANUAL_CARD = /^Servicing, Installation manual/;

@@ -18,7 +18,8 @@ const TURN_DURATIONS_SEC = [
   range(30, 60, 2),
   range(60, 120, 5),
   range(120, 240, 10),
-  range(240, 600, 20), range(600, 2101, 100),
+  range(240, 600, 20),
+  range(600, 2101, 100),
 ].flat();
 
 export type MeterTest = { label: string } & ({ durationSec: number } | { dialVolumeFt3: number });

@@ -37,7 +37,11 @@ export async function createTestLibrary(manuals = [{ id: 'manual' }]) {
     api,
     network,
     getDocument: (id) => findDocument(database, id),
-    publishManuals: (fieldSets) => upsertDocuments(database, fieldSets.map((fields) => publishManual(api, fields))),
+    publishManuals: (fieldSets) =>
+      upsertDocuments(
+        database,
+        fieldSets.map((fields) => publishManual(api, fields)),
+      ),
     enqueueManuals: async (...ids) => enqueueDownloads(database, await Promise.all(ids.map(library.getDocument))),
     processDownloads: () => queue.processDownloads(),
     downloadManuals: (...ids) => library.enqueueManuals(...ids).then(library.processDownloads),

@@ -127,11 +127,12 @@ test('requeueNetworkFailures queues a download that lost its connection', async 
 
 test('a failed database write does not leave a document downloading', async () => {
   const library = await createTestLibrary();
-  await sql`CREATE TRIGGER fail BEFORE INSERT ON document_copies BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(library.database);
+  await sql`CREATE TRIGGER fail BEFORE INSERT ON document_copies BEGIN SELECT RAISE(FAIL, 'disk full'); END`.execute(
+    library.database,
+  );
   await expect(library.downloadManuals('manual')).rejects.toThrow('disk full');
 
   await library.processDownloads();
 
   expect(await library.getDocument('manual')).toMatchObject({ downloadState: 'failed' });
 });
-

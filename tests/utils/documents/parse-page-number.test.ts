@@ -1,6 +1,10 @@
 import { parsePageNumber } from '@/utils/documents/parse-page-number';
 
-test.each([['1', 1], ['68', 68], [' 07 ', 7]])('reads %j as page %i of 68', (text, expectedPage) => {
+test.each([
+  ['1', 1],
+  ['68', 68],
+  [' 07 ', 7],
+])('reads %j as page %i of 68', (text, expectedPage) => {
   expect(parsePageNumber(text, 68)).toBe(expectedPage);
 });
 

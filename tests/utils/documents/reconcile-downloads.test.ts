@@ -36,7 +36,9 @@ describe('when a downloaded document gets a new version', () => {
   test('the update replaces the old copy', async () => {
     await library.downloadManuals('manual');
 
-    expect([...library.fileStore.files.values()].map((bytes) => Buffer.from(bytes).toString())).toEqual(['%PDF-version 2']);
+    expect([...library.fileStore.files.values()].map((bytes) => Buffer.from(bytes).toString())).toEqual([
+      '%PDF-version 2',
+    ]);
   });
 
   test('a model that only the new version covers does not get the old copy', async () => {
