@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DownloadQueueProvider } from '@/components/documents/download-queue-provider';
 import { GasRateDraftProvider } from '@/components/gas-rate/gas-rate-draft-provider';
 import { AppNavigator } from '@/components/shell/app-navigator';
 import { AppProviders } from '@/components/shell/app-providers';
@@ -14,7 +15,9 @@ export default function RootLayout(): ReactElement {
     <AppProviders>
       <StartupGate>
         <GasRateDraftProvider>
-          <AppNavigator />
+          <DownloadQueueProvider>
+            <AppNavigator />
+          </DownloadQueueProvider>
         </GasRateDraftProvider>
       </StartupGate>
     </AppProviders>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BoilerDocumentsSection } from '@/components/documents/boiler-documents-section';
 import { openGasRate } from '@/components/gas-rate/open-gas-rate';
+import { GuidesSection } from '@/components/guides/guides-section';
 import { EarlierJobsSection } from '@/components/jobs/earlier-jobs-section';
 import { openJob } from '@/components/jobs/open-job';
 import { Button } from '@/components/ui/button';
@@ -50,6 +52,8 @@ export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): Re
     >
       <BoilerFactsCard boilerModel={boilerModel} />
       <BoilerAgeSection form={form} evidence={{ ...fields, manufacturer: boilerModel.manufacturer, boilerModel }} />
+      <BoilerDocumentsSection boilerModel={boilerModel} />
+      <GuidesSection />
       <EarlierJobsSection serial={fields.serial} />
       <DiscardGuard
         isActive={form.formState.dirtyFields.serial === true}

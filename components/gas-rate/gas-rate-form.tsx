@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { LinkRow } from '@/components/ui/link-row';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/components/ui/theme';
 import { useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
@@ -60,6 +61,7 @@ export function GasRateForm({ onNewTest }: { onNewTest: () => void }): ReactElem
       <GasFieldsCard errors={errors} />
       <AlertSetupNotices />
       <NewTestButton hasResult={result !== null} onConfirm={startNewTest} />
+      <LinkRow icon="table" label="Gas rating guide and tables" href="/guides/gas-rating" />
     </Screen>
   );
 }

@@ -37,6 +37,12 @@ export function HomeScreen(): ReactElement {
           style={layoutStyles.wrappingCell}
           onPress={() => router.push('/fd-decoder')}
         />
+        <Button
+          icon="download-outline"
+          label="Downloads"
+          style={layoutStyles.wrappingCell}
+          onPress={() => router.push('/downloads')}
+        />
       </View>
       <OpenJobCard />
       <RecentBoilersSection />

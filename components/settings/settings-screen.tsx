@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BackupSection } from '@/components/backup/backup-section';
 import { DeleteAllDataButton } from '@/components/backup/delete-all-data-button';
 import { EngineerDetailsSection } from '@/components/jobs/engineer-details-section';
-import { AppText } from '@/components/ui/app-text';
-import { LinkCard } from '@/components/ui/link-card';
+import { LinkRow } from '@/components/ui/link-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -28,15 +26,12 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <EngineerDetailsSection />
+      <Section title="Downloads">
+        <LinkRow icon="download-outline" label="Manage downloads" href="/downloads" />
+      </Section>
       <CatalogueSection />
       <BackupSection />
-      <LinkCard
-        icon="information-outline"
-        label="About, data sources and privacy"
-        onPress={() => router.push('/about')}
-      >
-        <AppText variant="strong">About, data sources and privacy</AppText>
-      </LinkCard>
+      <LinkRow icon="information-outline" label="About, data sources and privacy" href="/about" />
       <DeleteAllDataButton />
     </Screen>
   );
