@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/app-text';
-import { Notice } from '@/components/ui/notice';
 import type { Reading } from '@/utils/jobs/assess-measurements';
+import { ReadingFlag } from './reading-flag';
 
 export function ReadingLine({ label, value, flag }: Reading): ReactElement {
   return (
@@ -9,7 +9,7 @@ export function ReadingLine({ label, value, flag }: Reading): ReactElement {
       <AppText color="secondaryText">
         {label} <AppText variant="strong">{value}</AppText>
       </AppText>
-      {flag !== null && <Notice tone="warning" message={flag} />}
+      {flag !== null && <ReadingFlag message={flag} />}
     </>
   );
 }

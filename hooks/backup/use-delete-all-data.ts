@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useDeleteAllDocuments } from '@/hooks/documents/use-delete-all-documents';
 import { useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { BLANK_DRAFT } from '@/hooks/gas-rate/use-stored-gas-rate-form';
 import { useServices } from '@/hooks/use-services';
@@ -9,12 +10,14 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
   const { database, settingsStorage, fileExporter, imageProcessor } = useServices();
   const queryClient = useQueryClient();
   const gasRateForm = useGasRateForm();
+  const deleteAllDocuments = useDeleteAllDocuments();
 
   return useMutation({
     mutationFn: async () => {
       // Files go first: on a full phone, SQLite needs the space to delete rows.
       fileExporter.deleteExportedFiles();
       imageProcessor.deleteAllPhotos();
+      await deleteAllDocuments();
       await deleteUserRecords(database);
       gasRateForm.reset(BLANK_DRAFT);
       await deletePersonalSettings(settingsStorage);

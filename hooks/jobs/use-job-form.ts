@@ -12,6 +12,7 @@ export interface JobForm extends Pick<UseFormReturn<JobFormValues>, 'control' | 
   hasSaveFailed: boolean;
   /** Resolves to whether every edit is stored. Call it to retry, and before an action that reads the stored job. */
   saveEdits: () => Promise<boolean>;
+  discardEdits: () => void;
 }
 
 /** The form of an open job, which stores itself on every change. Remount it when the job's type changes. */
@@ -28,7 +29,13 @@ export function useJobForm(job: FullJob): JobForm {
     return isSaved;
   }, [autosaver]);
 
-  useEffect(() => subscribe({ formState: { values: true }, callback: () => void saveEdits() }), [subscribe, saveEdits]);
+  useEffect(() => {
+    function handleEdit(): void {
+      autosaver.journalEdits();
+      void saveEdits();
+    }
+    return subscribe({ formState: { values: true }, callback: handleEdit });
+  }, [autosaver, saveEdits, subscribe]);
 
   useEffect(() => {
     if (autosaver.acceptStoredJob(job)) reset(copyJobFormValues(job));
@@ -37,5 +44,5 @@ export function useJobForm(job: FullJob): JobForm {
   // The screens that list this job refetch when the engineer leaves, not at each keystroke.
   useFocusEffect(useCallback(() => () => void saveEdits().then(invalidateJobs), [saveEdits, invalidateJobs]));
 
-  return { control, getValues, setValue, hasSaveFailed, saveEdits };
+  return { control, getValues, setValue, hasSaveFailed, saveEdits, discardEdits: autosaver.discardEdits };
 }

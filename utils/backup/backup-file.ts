@@ -8,7 +8,8 @@ import { parseJson } from '@/utils/text/parse-json';
 export const BACKUP_FORMAT = 'flueprint-backup';
 /** Raise it with any change that an older app would misread or drop. */
 export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_BYTES = 100_000_000;
+/** About 30,000 jobs. */
+export const MAX_BACKUP_BYTES = 200_000_000;
 
 function areUnique(ids: string[]): boolean {
   return new Set(ids).size === ids.length;

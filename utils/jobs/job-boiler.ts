@@ -1,10 +1,9 @@
-import { pick } from 'es-toolkit/object';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import { formatBoilerName } from '@/utils/catalogue/describe-boiler';
 import type { AgeEvidence } from '@/utils/manufacture-date/get-boiler-age';
 import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
 import { EMPTY_BADGE_READING, type ScanRecord } from '@/utils/scan/scan-record';
-import type { BoilerSnapshot, Job } from './job';
+import { boilerSnapshotSchema, type BoilerSnapshot, type Job } from './job';
 
 /** What another screen knows of a boiler. `scanRecord` need not be stored yet. */
 export interface BoilerSource {
@@ -16,10 +15,7 @@ export type JobBoiler = Pick<Job, 'boilerModelId' | 'scanRecordId' | 'boiler' | 
 
 function createBoilerSnapshot({ boilerModel, scanRecord }: BoilerSource): BoilerSnapshot | null {
   const { manufacturer, model, gcNumber } = scanRecord ?? EMPTY_BADGE_READING;
-  if (boilerModel) {
-    const facts = pick(boilerModel, ['manufacturer', 'model', 'fuel', 'boilerType', 'yearFrom', 'yearTo', 'fdRuleId']);
-    return { ...facts, gcNumber: boilerModel.gcNumber ?? gcNumber };
-  }
+  if (boilerModel) return boilerSnapshotSchema.parse({ ...boilerModel, gcNumber: boilerModel.gcNumber ?? gcNumber });
   if (!manufacturer && !model && !gcNumber) return null;
   return { manufacturer, model, gcNumber, fuel: null, boilerType: null, yearFrom: null, yearTo: null, fdRuleId: null };
 }

@@ -1,16 +1,23 @@
 import { cloneDeep, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import type { z } from 'zod';
 import type { ChecklistEntry } from './checklist-entry';
-import type { FullJob } from './job';
+import { fullJobSchema } from './job';
 
 const FIELD_NAMES = ['addressLabel', 'serial', 'fdCode', 'notes'] as const;
-type FieldName = (typeof FIELD_NAMES)[number];
 
 /** What the engineer types and marks on the Job screen. */
-export type JobFormValues = Pick<FullJob, FieldName | 'entries'>;
+export const jobFormValuesSchema = fullJobSchema.pick({
+  addressLabel: true,
+  serial: true,
+  fdCode: true,
+  notes: true,
+  entries: true,
+});
+export type JobFormValues = z.infer<typeof jobFormValuesSchema>;
 
 export interface JobEdits {
-  fields: Partial<Pick<FullJob, FieldName>>;
+  fields: Partial<Omit<JobFormValues, 'entries'>>;
   entries: ChecklistEntry[];
 }
 

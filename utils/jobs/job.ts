@@ -9,7 +9,7 @@ export const MAX_ADDRESS_LENGTH = 80;
 /** One fixed precision, so that two timestamps compare as text. */
 const timestampSchema = z.iso.datetime({ precision: 3 });
 
-const boilerSnapshotSchema = z.object({
+export const boilerSnapshotSchema = z.object({
   ...badgeFieldsSchema.pick({ manufacturer: true, model: true, gcNumber: true }).shape,
   ...boilerModelSchema.pick({ fuel: true, boilerType: true, yearFrom: true, yearTo: true, fdRuleId: true }).shape,
 });

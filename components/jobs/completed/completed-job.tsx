@@ -3,27 +3,25 @@ import { GasRateResultCard } from '@/components/gas-rate/gas-rate-result-card';
 import { DeleteJobButton } from '@/components/jobs/delete-job-button';
 import { EntriesCard } from '@/components/jobs/entries-card';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { useReopenJob } from '@/hooks/jobs/use-job-mutations';
 import { groupBySection, isFailed } from '@/utils/jobs/checklist-entry';
 import { formatSafetyOutcome } from '@/utils/jobs/describe-job';
 import { isUnsafe, type FullJob } from '@/utils/jobs/job';
 import { JobSummaryCard } from './job-summary-card';
+import { ReadOnlyBanner } from './read-only-banner';
 import { ShareRecordButton } from './share-record-button';
 
 export function CompletedJob({ job }: { job: FullJob }): ReactElement {
   const { entries, gasRateTests, safetyOutcome } = job;
-  const reopenMutation = useReopenJob(job.id);
   const sections = [{ title: 'Failed checks', entries: entries.filter(isFailed) }, ...groupBySection(entries)];
   const notes = job.notes.trim();
 
   return (
     <Screen title="Job" footer={<ShareRecordButton job={job} />}>
-      <Notice icon="lock-outline" message="Completed – read-only" />
+      <ReadOnlyBanner jobId={job.id} />
       {safetyOutcome && (
         <Notice
           tone={isUnsafe(safetyOutcome) ? 'error' : 'neutral'}
@@ -31,13 +29,6 @@ export function CompletedJob({ job }: { job: FullJob }): ReactElement {
         />
       )}
       <JobSummaryCard job={job} />
-      <Button
-        icon="lock-open-variant-outline"
-        label="Reopen"
-        isBusy={reopenMutation.isPending}
-        isUnderLastTap
-        onPress={() => reopenMutation.mutate()}
-      />
       {sections
         .filter((section) => section.entries.length > 0)
         .map((section) => (

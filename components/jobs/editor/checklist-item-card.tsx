@@ -37,7 +37,7 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
 
   return (
     <Card style={styles.card}>
-      <View style={[layoutStyles.row, styles.heading]}>
+      <View style={layoutStyles.row}>
         <AppText variant="strong" style={layoutStyles.fill}>
           {entry.text}
         </AppText>
@@ -79,6 +79,5 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
 });
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.small, gap: SPACING.small },
-  heading: { paddingLeft: SPACING.small / 2 },
+  card: { padding: SPACING.small, gap: SPACING.small, marginBottom: SPACING.small },
 });

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FD_CODE_FIELD_PROPS, SERIAL_FIELD_PROPS } from '@/components/age/age-field-props';
 import { BoilerAgeResult } from '@/components/age/boiler-age-result';
 import { AppText } from '@/components/ui/app-text';
@@ -47,25 +47,30 @@ export function JobBoilerCard({ job, form }: { job: Job; form: JobForm }): React
 
 function BoilerButtons({ job }: { job: Job }): ReactElement {
   const { id, boiler, boilerModelId } = job;
-  const style = layoutStyles.wrappingCell;
   return (
     <View style={layoutStyles.wrappingRow}>
       {boilerModelId !== null && (
         <Button
           icon="book-open-variant"
           label="Manuals"
-          style={style}
+          style={styles.button}
           onPress={() => router.push({ pathname: '/boilers/[id]', params: { id: boilerModelId } })}
         />
       )}
-      {!boiler && <Button icon="line-scan" label="Scan badge" style={style} onPress={() => router.push('/scan')} />}
+      {!boiler && (
+        <Button icon="line-scan" label="Scan badge" style={styles.button} onPress={() => router.push('/scan')} />
+      )}
       <Button
         icon={boiler ? 'swap-horizontal' : 'magnify'}
         label={boiler ? 'Change' : 'Search'}
         aria-label={boiler ? 'Change boiler' : 'Search for the boiler'}
-        style={style}
+        style={styles.button}
         onPress={() => router.push({ pathname: '/jobs/[id]/boiler', params: { id } })}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

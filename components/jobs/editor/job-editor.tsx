@@ -21,7 +21,7 @@ import { ProgressBadge } from './progress-badge';
 /** It subscribes to no form value, so an edit renders only the field or checklist item that has it. */
 export function JobEditor({ job }: { job: FullJob }): ReactElement {
   const form = useJobForm(job);
-  const { control, hasSaveFailed, saveEdits } = form;
+  const { control, hasSaveFailed, saveEdits, discardEdits } = form;
   const { scrollViewRef, contentRef, registerItem, scrollToItem } = useScrollToItem();
 
   return (
@@ -71,6 +71,7 @@ export function JobEditor({ job }: { job: FullJob }): ReactElement {
         isActive={hasSaveFailed}
         title="Leave without saving?"
         message="Your latest changes to this job couldn't be saved, and will be lost."
+        onDiscard={discardEdits}
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { ReadingFlag } from '@/components/jobs/reading-flag';
 import { ReadingLine } from '@/components/jobs/reading-line';
 import { AppText } from '@/components/ui/app-text';
 import { DecimalField } from '@/components/ui/decimal-field';
 import { layoutStyles } from '@/components/ui/layout-styles';
-import { Notice } from '@/components/ui/notice';
 import { calculateCombustionRatio, getLimitFlag, isInvalidMeasurement } from '@/utils/jobs/assess-measurements';
 import type { ChecklistMeasurement } from '@/utils/jobs/checklist-entry';
 
@@ -40,7 +40,7 @@ export function MeasurementFields({ measurements, onChange }: MeasurementFieldsP
         ))}
       </View>
       {compact(measurements.map(getLimitFlag)).map((flag) => (
-        <Notice key={flag} tone="warning" message={flag} />
+        <ReadingFlag key={flag} message={flag} />
       ))}
       {ratio && <ReadingLine {...ratio} />}
       <AppText variant="caption" color="secondaryText">

@@ -19,6 +19,7 @@ export function renderRecordStyles(footerText: string): Markup {
     }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     body {
+      padding: 0 1pt;
       font: 9pt/1.35 Helvetica, Roboto, Arial, sans-serif;
       color: #0B1420;
       overflow-wrap: anywhere;
@@ -39,7 +40,7 @@ export function renderRecordStyles(footerText: string): Markup {
     .columns { display: flex; gap: 20pt; }
     .columns > * { flex: 1; min-width: 0; }
     .label, .facts th { font-weight: normal; color: #3A4757; }
-    .facts th { width: 68pt; }
+    .facts th { width: 74pt; }
     .facts td { padding-bottom: 1.5pt; font-weight: bold; }
     .typed { white-space: pre-wrap; }
     .flag { font-weight: bold; color: #7A3E00; }
@@ -61,7 +62,7 @@ export function renderRecordStyles(footerText: string): Markup {
 
     .test { margin-bottom: 6pt; padding: 7pt 10pt; border: 0.5pt solid #6F7D8F; break-inside: avoid; }
     .test .net { font-size: 13pt; }
-    .test .figures { display: flex; flex-wrap: wrap; gap: 3pt 14pt; margin-top: 4pt; }
+    .test .figures { display: flex; flex-wrap: wrap; gap: 3pt 11pt; margin-top: 4pt; }
 
     .signatures { break-inside: avoid; }
     .signatures .line { margin-top: 26pt; padding-top: 2pt; border-top: 0.75pt solid #0B1420; }
