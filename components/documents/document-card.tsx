@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +37,7 @@ export function DocumentCard({ document, deleteAction }: DocumentCardProps): Rea
   return (
     <Card style={styles.card}>
       <LinkCard
-        label={compact([document.title, kindAndSize, badge.label, statusDetail]).join(', ')}
+        label={`${document.title}, ${kindAndSize}, ${badge.label}`}
         style={styles.link}
         onPress={openDocument}
       >
@@ -46,36 +45,29 @@ export function DocumentCard({ document, deleteAction }: DocumentCardProps): Rea
         <AppText variant="caption" color="secondaryText">
           {kindAndSize}
         </AppText>
-        <View style={styles.status}>
-          <StatusBadge {...badge} />
-          {statusDetail !== null && <AppText variant="caption">{statusDetail}</AppText>}
-        </View>
       </LinkCard>
-      {(needsDownload(document) || deleteAction) && (
-        <View style={styles.actions}>
-          {document.downloadState === 'downloading' && <DownloadProgress document={document} />}
-          <View style={layoutStyles.wrappingRow}>
-            {needsDownload(document) && <DownloadButton document={document} style={styles.button} />}
-            {deleteAction && (
-              <Button
-                {...deleteAction}
-                aria-label={`${deleteAction.label}: ${document.title}`}
-                variant="destructive"
-                icon="delete-outline"
-                style={styles.button}
-              />
-            )}
+      <View style={styles.status}>
+        <View style={layoutStyles.wrappingRow}>
+          <View style={styles.badge}>
+            <StatusBadge {...badge} />
           </View>
+          {needsDownload(document) && <DownloadButton document={document} style={styles.button} />}
+          {deleteAction && (
+            <Button {...deleteAction} aria-label={`${deleteAction.label}: ${document.title}`} variant="destructive" icon="delete-outline" style={styles.button} />
+          )}
         </View>
-      )}
+        {statusDetail !== null && <AppText variant="caption">{statusDetail}</AppText>}
+        {document.downloadState === 'downloading' && <DownloadProgress document={document} />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingBottom: SPACING.medium, gap: SPACING.small },
+  card: { padding: 0, gap: SPACING.small },
   link: { borderWidth: 0, paddingBottom: 0 },
-  status: { alignItems: 'flex-start', gap: SPACING.small, marginTop: SPACING.small },
-  actions: { gap: SPACING.small, paddingHorizontal: SPACING.medium, paddingTop: SPACING.small },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  status: { gap: SPACING.small, padding: SPACING.medium, paddingTop: 0 },
+  // The badge takes a shared line's spare width, and a button fills a line that it wraps onto.
+  badge: { flexGrow: 100, maxWidth: '100%', alignItems: 'flex-start', justifyContent: 'center' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.medium },
 });

@@ -8,7 +8,7 @@ interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'style' | 'i
 }
 
 function getAction(document: LibraryDocument): Pick<ButtonProps, 'label' | 'icon'> {
-  if (isDownloadPending(document)) return { label: 'Cancel download', icon: 'close' };
+  if (isDownloadPending(document)) return { label: 'Cancel', icon: 'close' };
   if (document.downloadState === 'failed') return { label: 'Retry', icon: 'refresh' };
   return { label: isOutdated(document) ? 'Update' : 'Download', icon: 'download' };
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/components/ui/theme';
 import { useCancelDownloads } from '@/hooks/documents/use-download-actions';
@@ -11,7 +10,7 @@ import { LowStorageNotice } from './low-storage-notice';
 import { StorageCard } from './storage-card';
 
 export function DownloadsHeader({ overview }: { overview: DownloadsOverview }): ReactElement {
-  const { usedBytes, requested, available } = overview;
+  const { usedBytes, requested } = overview;
   const cancelDownloads = useCancelDownloads();
   const pendingDocuments = requested.flatMap((group) => group.documents).filter(isDownloadPending);
 
@@ -25,11 +24,6 @@ export function DownloadsHeader({ overview }: { overview: DownloadsOverview }): 
           label={`Cancel ${formatCount(pendingDocuments.length, 'download')}`}
           onPress={() => cancelDownloads(pendingDocuments)}
         />
-      )}
-      {requested.length === 0 && available.length > 0 && (
-        <AppText color="secondaryText">
-          No manuals on this phone yet. Download the makes you work on, and they will open with no signal.
-        </AppText>
       )}
     </View>
   );

@@ -22,7 +22,7 @@ test('a double tap on Download does not cancel it', async () => {
   network.setSwitch('delay', true);
 
   await tapControl('Download: Servicing');
-  await tapControl('Cancel download: Servicing');
+  await tapControl('Cancel: Servicing');
 
   expect(screen.getByLabelText('Download progress')).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('Cancel returns an active download to "Not downloaded"', async () => {
   const { network } = await renderWithManuals(BOILER_ROUTE);
   network.setSwitch('delay', true);
 
-  await tapControls('Download: Servicing', 'Cancel download: Servicing');
+  await tapControls('Download: Servicing', 'Cancel: Servicing');
 
   expect(screen.getByText('Not downloaded')).toBeOnTheScreen();
 });
@@ -53,14 +53,14 @@ test.each([
 test('"Download all" shows the total size, then stores every manual of the make', async () => {
   await renderWithManuals('/downloads', TWO_MANUALS);
 
-  await tapControls('Download all: Worcester Bosch, 2 manuals · 3 kB', 'Download all');
+  await tapControls('Download all for a make', 'Download all: Worcester Bosch, 2 manuals · 3 kB', 'Download all');
 
   expect(screen.getAllByText('Downloaded')).toHaveLength(2);
 });
 
 test('deleting a manual lowers the storage used', async () => {
   await renderWithManuals('/downloads', TWO_MANUALS);
-  await tapControls(/^Download all: /, 'Download all');
+  await tapControls('Download all for a make', /^Download all: /, 'Download all');
 
   await tapControls('Delete: Servicing', 'Delete manual');
 

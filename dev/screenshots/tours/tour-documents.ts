@@ -82,7 +82,9 @@ const tourDownloadsScreen: Tour = async (app, captureState) => {
   await captureState('delete');
   await tapAfterPause(app, 'Delete manual');
 
-  await app.tapControl(/^Download all: Worcester Bosch/);
+  await app.tapControl('Download all for a make');
+  await captureState('choose-make');
+  await tapAfterPause(app, /^Download all: Worcester Bosch/);
   await captureState('download-all');
 };
 
