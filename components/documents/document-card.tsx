@@ -36,11 +36,7 @@ export function DocumentCard({ document, deleteAction }: DocumentCardProps): Rea
 
   return (
     <Card style={styles.card}>
-      <LinkCard
-        label={`${document.title}, ${kindAndSize}, ${badge.label}`}
-        style={styles.link}
-        onPress={openDocument}
-      >
+      <LinkCard label={`${document.title}, ${kindAndSize}, ${badge.label}`} style={styles.link} onPress={openDocument}>
         <AppText variant="strong">{document.title}</AppText>
         <AppText variant="caption" color="secondaryText">
           {kindAndSize}
@@ -53,7 +49,13 @@ export function DocumentCard({ document, deleteAction }: DocumentCardProps): Rea
           </View>
           {needsDownload(document) && <DownloadButton document={document} style={styles.button} />}
           {deleteAction && (
-            <Button {...deleteAction} aria-label={`${deleteAction.label}: ${document.title}`} variant="destructive" icon="delete-outline" style={styles.button} />
+            <Button
+              {...deleteAction}
+              aria-label={`${deleteAction.label}: ${document.title}`}
+              variant="destructive"
+              icon="delete-outline"
+              style={styles.button}
+            />
           )}
         </View>
         {statusDetail !== null && <AppText variant="caption">{statusDetail}</AppText>}

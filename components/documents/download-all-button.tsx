@@ -19,7 +19,7 @@ export function DownloadAllButton({ groups }: { groups: ManufacturerDocuments[] 
 
   return (
     <>
-      <Button variant="main" icon="download-multiple" label="Download all for a make" onPress={() => setIsChoosing(true)} />
+      <Button variant="main" icon="download-multiple" label="Download all…" onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <Sheet title="Choose a make" onDismiss={() => setIsChoosing(false)}>
           {groups.map((group) => (

@@ -7,8 +7,8 @@ interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'style' | 'i
   document: LibraryDocument;
 }
 
-function getAction(document: LibraryDocument): Pick<ButtonProps, 'label' | 'icon'> {
-  if (isDownloadPending(document)) return { label: 'Cancel', icon: 'close' };
+function getAction(document: LibraryDocument, cancelLabel: string): Pick<ButtonProps, 'label' | 'icon'> {
+  if (isDownloadPending(document)) return { label: cancelLabel, icon: 'close' };
   if (document.downloadState === 'failed') return { label: 'Retry', icon: 'refresh' };
   return { label: isOutdated(document) ? 'Update' : 'Download', icon: 'download' };
 }
@@ -18,7 +18,7 @@ export function DownloadButton({ document, variant, ...buttonProps }: DownloadBu
   const enqueueDownloads = useEnqueueDownloads();
   const cancelDownloads = useCancelDownloads();
   const isPending = isDownloadPending(document);
-  const { label, icon } = getAction(document);
+  const { label, icon } = getAction(document, variant === 'main' ? 'Cancel download' : 'Cancel');
 
   return (
     <Button

@@ -42,7 +42,11 @@ export function DownloadsList({ overview }: { overview: DownloadsOverview }): Re
         renderCard={renderItem}
         header={<DownloadsHeader overview={overview} />}
         emptyState={
-          <MessageState icon="book-open-variant-outline" title="No manuals on this phone yet" detail="Open a boiler to download its manual or add a PDF. It will then open with no signal." />
+          <MessageState
+            icon="book-open-variant-outline"
+            title="No manuals on this phone yet"
+            detail="Open a boiler to download its manual or add a PDF. It will then open with no signal."
+          />
         }
       />
       {documentToDelete && (

@@ -17,7 +17,7 @@ export function DownloadsScreen(): ReactElement {
       title="Downloads"
       badge={!isOnline && <StatusBadge label="Offline" icon="cloud-off-outline" />}
       footer={availableGroups.length > 0 && <DownloadAllButton groups={availableGroups} />}
- isScrollable={!overviewQuery.isSuccess}
+      isScrollable={!overviewQuery.isSuccess}
     >
       <QueryFallback query={overviewQuery} errorTitle="Couldn't load your downloads" />
       {overviewQuery.isSuccess && <DownloadsList overview={overviewQuery.data} />}

@@ -11,7 +11,7 @@ import { buildGasRateTable, METER_TESTS, METRIC_TESTS, type MeterTest } from '@/
 import { GuideTableView } from './guide-table-view';
 
 /** The heading repeats this often, so that one is always on the screen. */
-const ROWS_PER_HEADING = 9;
+const ROWS_PER_HEADING = 8;
 
 const GAS_CHOICES = gasTypeSchema.options.map((value) => ({ value, label: GAS_PROPERTIES[value].label }));
 const TEST_CHOICES = METER_TESTS.map((value) => ({ value, label: value.label }));

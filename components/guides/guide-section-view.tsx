@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { Section } from '@/components/ui/section';
+import { bindUnits } from '@/utils/guides/bind-units';
 import type { GuideSection } from '@/utils/guides/guide';
 import { GuideStepCard } from './guide-step-card';
 import { GuideTableView } from './guide-table-view';
@@ -12,7 +13,7 @@ export function GuideSectionView({ section }: { section: GuideSection }): ReactE
   const { title, text, steps, tables, caveat } = section;
   return (
     <Section title={title}>
-      {text !== undefined && <AppText>{text}</AppText>}
+      {text !== undefined && <AppText>{bindUnits(text)}</AppText>}
       {steps?.map((step, index) => (
         <GuideStepCard key={step.title} step={step} stepNumber={index + 1} />
       ))}
@@ -23,7 +24,7 @@ export function GuideSectionView({ section }: { section: GuideSection }): ReactE
         <View style={[layoutStyles.row, styles.caveat]}>
           <Icon name="information-outline" color="primary" size={22} />
           <AppText variant="label" style={layoutStyles.fill}>
-            {caveat}
+            {bindUnits(caveat)}
           </AppText>
         </View>
       )}

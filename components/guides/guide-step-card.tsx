@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { SPACING, useAppTheme } from '@/components/ui/theme';
+import { bindUnits } from '@/utils/guides/bind-units';
 import type { GuideStep } from '@/utils/guides/guide';
 
 export function GuideStepCard({ step, stepNumber }: { step: GuideStep; stepNumber: number }): ReactElement {
@@ -20,7 +21,7 @@ export function GuideStepCard({ step, stepNumber }: { step: GuideStep; stepNumbe
           {step.title}
         </AppText>
       </View>
-      <AppText>{step.text}</AppText>
+      <AppText>{bindUnits(step.text)}</AppText>
       {step.readings !== undefined && (
         <AppText variant="label" color="primary">
           Record: {step.readings}

@@ -53,14 +53,14 @@ test.each([
 test('"Download all" shows the total size, then stores every manual of the make', async () => {
   await renderWithManuals('/downloads', TWO_MANUALS);
 
-  await tapControls('Download all for a make', 'Download all: Worcester Bosch, 2 manuals · 3 kB', 'Download all');
+  await tapControls('Download all…', 'Download all: Worcester Bosch, 2 manuals · 3 kB', 'Download all');
 
   expect(screen.getAllByText('Downloaded')).toHaveLength(2);
 });
 
 test('deleting a manual lowers the storage used', async () => {
   await renderWithManuals('/downloads', TWO_MANUALS);
-  await tapControls('Download all for a make', /^Download all: /, 'Download all');
+  await tapControls('Download all…', /^Download all: /, 'Download all');
 
   await tapControls('Delete: Servicing', 'Delete manual');
 

@@ -6,6 +6,8 @@ const MANUAL_CARD = /^Sample manual .*, Installation manual/;
 const DOCUMENT_URL_PATTERN = '**/documents/*/file';
 /** Longer than a double tap, whose second tap the app drops. */
 const TAP_INTERVAL_MS = 500;
+/** Chromium's PDF viewer does not report when it has drawn a page. */
+const PDF_RENDER_DELAY_MS = 2000;
 
 async function tapAfterPause({ page, tapControl }: AppDriver, name: string | RegExp): Promise<void> {
   await page.waitForTimeout(TAP_INTERVAL_MS);
@@ -61,7 +63,7 @@ const tourDownload: Tour = async (app, captureState) => {
   await tapAfterPause(app, MANUAL_CARD);
 };
 
-const tourViewer: Tour = async ({ tapControl, getField, waitForText }, captureState) => {
+const tourViewer: Tour = async ({ page, tapControl, getField, waitForText }, captureState) => {
   await tapControl('Go to page: 1 of 4');
   await getField('Page number').fill('9');
   await tapControl('Go');
@@ -70,6 +72,7 @@ const tourViewer: Tour = async ({ tapControl, getField, waitForText }, captureSt
   await getField('Page number').fill('3');
   await tapControl('Go');
   await waitForText('3 of 4');
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
   await captureState('viewer');
 };
 
@@ -82,7 +85,7 @@ const tourDownloadsScreen: Tour = async (app, captureState) => {
   await captureState('delete');
   await tapAfterPause(app, 'Delete manual');
 
-  await app.tapControl('Download all for a make');
+  await app.tapControl('Download all…');
   await captureState('choose-make');
   await tapAfterPause(app, /^Download all: Worcester Bosch/);
   await captureState('download-all');
