@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -19,6 +20,8 @@ export function GoToPageForm({ pageCount, onSubmit, onClose }: GoToPageFormProps
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const page = parsePageNumber(text, pageCount);
+  // Back closes the form, not the manual.
+  usePreventRemove(true, onClose);
 
   function handleSubmit(): void {
     setHasSubmitted(true);

@@ -53,6 +53,15 @@ test('go to page refuses a page past the end', async () => {
   expect(screen.getByText('Enter a page from 1 to 68')).toBeOnTheScreen();
 });
 
+test('Back closes the page number form and keeps the manual open', async () => {
+  await openManual();
+
+  await tapControls(/^Go to page/, 'Back');
+
+  expect(screen.queryByLabelText('Page number')).toBeNull();
+  expect(screen).toHavePathname('/documents/Servicing');
+});
+
 test('zooming keeps the page', async () => {
   await openManual();
   await goToPage('12');
