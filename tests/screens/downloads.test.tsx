@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createPickedFile } from '@/tests/support/test-manuals';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
 import { BOILER_ROUTE, renderWithManuals, setOffline, tapControls } from './support/render-with-manuals';
@@ -77,4 +78,15 @@ test.each([
   await renderApp('/downloads', services);
 
   expect(screen.queryAllByText('Less than 200 MB free')).toHaveLength(expectedCount);
+});
+
+test('"Delete all data" removes downloads and added PDFs', async () => {
+  const { fileStore, filePicker } = await renderWithManuals(BOILER_ROUTE);
+  filePicker.pickFile.mockResolvedValueOnce(createPickedFile(fileStore));
+  await tapControls('Download: Servicing', 'Add a PDF', 'Back', 'Settings');
+  expect(fileStore.files.size).toBe(2);
+
+  await tapControls('Delete all data', 'Delete everything');
+
+  expect(fileStore.files.size).toBe(0);
 });
