@@ -16,6 +16,8 @@ export interface AppDriver {
   consoleErrors: string[];
   /** Taps a button, a choice or a switch. Of several with this name, the last is the topmost. */
   tapControl: (name: string | RegExp) => Promise<void>;
+  /** Resolves once the camera delivers frames. A browser reports it ready before that. */
+  waitForCamera: () => Promise<unknown>;
   getField: (label: string) => Locator;
   waitForText: (text: string | RegExp) => Promise<void>;
 }
@@ -30,7 +32,7 @@ export async function openApp(
   const page = await browser.newPage({ baseURL: previewUrl, viewport, colorScheme, permissions: ['camera'] });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-  if (!highContrast) await page.addInitScript(`localStorage.settings ??= '{"highContrast":false}'`);
+  if (!highContrast) await page.addInitScript(`if (window === top) localStorage.settings ??= '{"highContrast":false}'`);
 
   const consoleErrors: string[] = [];
   page.on('pageerror', (error) => consoleErrors.push(error.message));
@@ -51,6 +53,7 @@ export async function openApp(
         .last()
         .click();
     },
+    waitForCamera: () => page.waitForFunction(() => document.querySelector('video')?.readyState === 4),
     getField: (label) => page.getByRole('textbox', { name: label, exact: true }),
     waitForText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
   };

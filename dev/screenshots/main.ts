@@ -6,10 +6,9 @@ import { launchChromium } from '@/dev/automation/launch-chromium';
 import { LARGE_PHONE, openApp, SMALL_PHONE, type Appearance } from '@/dev/automation/open-app';
 import { startPreview } from '@/dev/automation/start-preview';
 import { DEV_DATABASE_URL } from '@/dev/postgres';
+import { SETTLE_DELAY_MS } from './tour';
 import { TOURS } from './tours';
 
-/** Long enough for a ripple to fade. */
-const SETTLE_DELAY_MS = 400;
 const MAX_PAGE_COUNT = 4;
 
 const APPEARANCES: Appearance[] = [LARGE_PHONE, SMALL_PHONE].flatMap((phone) =>

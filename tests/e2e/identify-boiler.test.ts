@@ -3,10 +3,13 @@ import { launchApp } from './support/launch-app';
 const WORCESTER_PATH = '/boilers/worcester-bosch-greenstar-30i-erp';
 
 test('acceptance check 8: a photographed badge fills in the GC number and serial, and Match opens Boiler Detail', async () => {
-  const { page, tapControl, getField, waitForText } = await launchApp({ cameraFileName: 'badge-worcester.jpg' });
+  const { page, tapControl, getField, waitForCamera, waitForText } = await launchApp({
+    cameraFileName: 'badge-worcester.jpg',
+  });
   await page.goto('/');
 
   await tapControl('Scan Badge');
+  await waitForCamera();
   await tapControl('Take photo');
   await waitForText('Read online');
   expect(await getField('GC number').inputValue()).toBe('47-406-62');

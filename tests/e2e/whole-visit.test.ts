@@ -2,10 +2,14 @@ import { readFile } from 'node:fs/promises';
 import { launchApp } from './support/launch-app';
 
 test('a whole visit, from the badge photo to the shared record', async () => {
-  const { page, tapControl, getField, waitForText } = await launchApp({ cameraFileName: 'badge-worcester.jpg' });
+  const { page, tapControl, getField, waitForCamera, waitForText } = await launchApp({
+    cameraFileName: 'badge-worcester.jpg',
+  });
   await page.goto('/');
 
-  for (const label of ['Scan Badge', 'Take photo', 'Match', 'Start job']) await tapControl(label);
+  await tapControl('Scan Badge');
+  await waitForCamera();
+  for (const label of ['Take photo', 'Match', 'Start job']) await tapControl(label);
   await getField('Address').fill('12 High Street');
 
   await tapControl('Add gas rate test');

@@ -1,8 +1,8 @@
 import type { Tour } from '@/dev/screenshots/tour';
 
-export const tourScan: Tour = async ({ page, tapControl, getField, waitForText }, captureState) => {
+export const tourScan: Tour = async ({ page, tapControl, getField, waitForCamera, waitForText }, captureState) => {
   await page.goto('/scan');
-  await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
+  await waitForCamera();
   await captureState('badge-mode');
   await tapControl('Take photo');
   await waitForText('Read online');

@@ -23,7 +23,8 @@ export const tourSearch: Tour = async ({ page, tapControl, getField, waitForText
   await waitForText('Heating output');
   await captureState('boiler-detail');
 
-  await page.goto('/');
+  await tapControl('Back');
+  await tapControl('Back');
   await waitForText('ecoTEC plus 831');
   await page.context().setOffline(true);
   await waitForText('Offline');

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { SETTLE_DELAY_MS } from '@/dev/screenshots/tour';
 
 const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
@@ -36,6 +37,9 @@ function findLayoutProblems() {
 
 /** Returns the screen's faults in touch target size, clipping, text size, contrast and labelling. */
 export async function auditScreen(page) {
+  // A hovered or fading control has neither of its two real colours.
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(AXE_SOURCE);
   const violations = await page.evaluate(
     (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }).then((results) => results.violations),
