@@ -10,7 +10,9 @@ export function BackupSection(): ReactElement {
   return (
     <Section title="Backup">
       <Card>
-        <AppText color="secondaryText">Your jobs are only on this phone until you back them up.</AppText>
+        <AppText color="secondaryText">
+          Your jobs are only on this phone until you back them up. Keep the file somewhere else, and private.
+        </AppText>
         <BackupStatus />
         <BackUpButton label="Back up" />
         <RestoreButton />

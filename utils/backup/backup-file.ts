@@ -25,14 +25,14 @@ function isConsistentJob({ id, status, completedAt, entries, gasRateTests }: Ful
   );
 }
 
-/** The settings that belong to the engineer rather than to one phone. */
-export const backupSettingsSchema = settingsSchema.pick({
-  defaultCv: true,
-  defaultDurationSec: true,
-  highContrast: true,
-  engineerName: true,
-  businessName: true,
-  gasSafeNumber: true,
+/** The settings that move between phones. unwrap removes each default, so that a damaged value is refused. */
+export const backupSettingsSchema = z.object({
+  defaultCv: settingsSchema.shape.defaultCv.unwrap(),
+  defaultDurationSec: settingsSchema.shape.defaultDurationSec.unwrap(),
+  highContrast: settingsSchema.shape.highContrast.unwrap(),
+  engineerName: settingsSchema.shape.engineerName.unwrap(),
+  businessName: settingsSchema.shape.businessName.unwrap(),
+  gasSafeNumber: settingsSchema.shape.gasSafeNumber.unwrap(),
 });
 
 const headerSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int() });

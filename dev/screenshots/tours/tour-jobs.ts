@@ -33,15 +33,25 @@ export const tourJobs: Tour = async ({ page, tapControl, getField, waitForText }
   await scrollToText('Regulation 26(9) checks');
   await captureState('measurements');
 
+  // A save ends by deleting its journal from localStorage.
+  await page.evaluate('window.removeItem = Storage.prototype.removeItem; Storage.prototype.removeItem = null');
+  await getField('Notes').fill('Return visit booked.');
+  await waitForText('Try saving again');
+  await captureState('not-saved');
+  await page.evaluate('void (Storage.prototype.removeItem = window.removeItem)');
+  await tapControl('Try saving again');
+
   await tapControl('Fault');
   await captureState('change-type');
   await tapControl('Cancel');
   await tapControl('Complete');
+  await waitForText('Show the reading');
   await captureState('invalid-reading');
   await tapControl('Show the reading');
   await getField('Inlet (mbar)').fill('19.5');
   await captureState('corrected-reading');
   await tapControl('Complete');
+  await waitForText('Show the first');
   await captureState('unmarked');
   await tapControl('Mark the rest N/A');
   await waitForText('At Risk');

@@ -15,6 +15,7 @@ export const tourSaveToJob: Tour = async ({ page, tapControl, getField, waitForT
   await tapControl('Save to job');
   await captureState('open-jobs');
   await tapControl(/^4 Mill Lane/);
+  await waitForText('That job has a different boiler');
   await captureState('different-boiler');
   await page.waitForTimeout(500);
   await tapControl("Save and replace the job's boiler");

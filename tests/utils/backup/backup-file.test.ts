@@ -30,6 +30,7 @@ test('returns DAMAGED for a truncated backup', () => {
 
 test.each([
   ['an unknown result', 'jobs[0].entries[0].result', 'ok'],
+  ['a setting of the wrong type', 'settings.defaultCv', 'n/a'],
   ['a missing field', 'jobs[2].notes', undefined],
   ['an impossible date', 'jobs[0].updatedAt', '2027-02-30T10:00:00.000Z'],
   ['a completed job without completedAt', 'jobs[0].completedAt', null],

@@ -1,0 +1,84 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { storeCompletedJob } from '@/tests/support/job-builders';
+import { renderJob, tapAfterPause } from './support/job-actions';
+import { renderApp } from './support/render-app';
+import { tapControl, typeText } from './support/user-actions';
+
+test('acceptance check 10: a job started from a boiler, fully marked and completed, is read-only', async () => {
+  await renderApp('/boilers/worcester-bosch-greenstar-25cdi');
+  await tapAfterPause('Start job');
+  for (const passButton of screen.getAllByLabelText('Pass')) fireEvent.press(passButton);
+
+  await tapAfterPause('Complete');
+
+  expect(screen.getByText('Completed – read-only')).toBeOnTheScreen();
+  expect(screen.getByText('25 passed, 0 failed, 0 N/A')).toBeOnTheScreen();
+  expect(screen.queryAllByLabelText(/^(Pass|Address|Notes)$/)).toHaveLength(0);
+});
+
+test('Complete says how many items remain', async () => {
+  await renderJob({ entries: { flue: { result: 'pass' } } });
+
+  await tapAfterPause('Complete');
+
+  expect(screen.getByText('24 items still to mark')).toBeOnTheScreen();
+});
+
+test('"Mark the rest N/A" completes the job and keeps its marks', async () => {
+  await renderJob({ entries: { flue: { result: 'pass' } } });
+  await tapAfterPause('Complete');
+
+  await tapControl('Mark the rest N/A');
+
+  expect(screen.getByText('1 passed, 0 failed, 24 N/A')).toBeOnTheScreen();
+});
+
+test('Complete stops at a measurement that is not a number', async () => {
+  await renderJob({ result: 'pass' });
+  await typeText('Inlet (mbar)', '19..5');
+
+  await tapAfterPause('Complete');
+
+  expect(screen.getByText("A reading isn't a number")).toBeOnTheScreen();
+});
+
+test.each([
+  [['Put right'], 'Safety outcome: Put right'],
+  [['Immediately Dangerous', 'Disconnected'], 'Safety outcome: Immediately Dangerous – Disconnected'],
+])('after a failed safety item, choosing %j shows %p', async (choices, expectedText) => {
+  await renderJob({ result: 'pass', entries: { flue: { result: 'fail' } } });
+
+  for (const label of ['Complete', ...choices]) await tapAfterPause(label);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Reopen makes the job editable', async () => {
+  await renderJob({ fields: { notes: 'Left working' } }, storeCompletedJob);
+
+  await tapAfterPause('Reopen');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Left working');
+});
+
+test("the first share offers the engineer's details and prints them", async () => {
+  const { services } = await renderJob({ fields: { addressLabel: '12 High Street' } }, storeCompletedJob);
+  await tapAfterPause('Share record');
+  await typeText('Your name', 'Test Engineer');
+
+  await tapAfterPause('Share record');
+
+  expect(services.fileExporter.sharedFiles).toEqual([
+    { fileName: 'Service 12 High Street 2026-06-15.pdf', content: expect.stringContaining('Test Engineer') },
+  ]);
+});
+
+test('a failed export is shown', async () => {
+  const { services } = await renderJob({}, storeCompletedJob);
+  services.fileExporter.shareHtmlAsPdf = () => Promise.reject(new Error('full'));
+  await tapAfterPause('Share record');
+
+  await tapAfterPause('Share without details');
+
+  expect(screen.getByText(/^Couldn't make the PDF/)).toBeOnTheScreen();
+});
