@@ -29,7 +29,9 @@ export function arrangeRows(lines: TextLine[]): TextBox[][] {
 
 function isInRow(box: TextBox, row: TextBox[]): boolean {
   const offset = box.centerY - meanBy(row, ({ centerY }) => centerY);
-  return offset < MAX_ROW_OFFSET * meanBy([...row, box], ({ height }) => height);
+  const height = meanBy([...row, box], (other) => other.height);
+  const isStacked = row.some((other) => Math.min(other.right, box.right) - Math.max(other.left, box.left) > 2 * height);
+  return offset < MAX_ROW_OFFSET * height && !isStacked;
 }
 
 function joinWords(row: TextBox[]): TextBox[] {

@@ -21,8 +21,8 @@ const GAP = '[ .,:-]{0,3}';
 /** "Number", "No", "Nr", "N°" and their misreadings. */
 const NUMBER = `${GAP}(?:nu[a-z]{1,3}ers?|nos(?![a-z])|n[o0°]|n[a-z]?(?![a-z]))`;
 const OPTIONAL_SUFFIX = `(?:${NUMBER}|${GAP}(?:code|ref(?:erence)?|id)(?![a-z]))?`;
-/** In "GC NG 47…" the N begins the name of the gas. */
-const GC_SUFFIX = `(?:(?=${GAP}N\\.?G)|${OPTIONAL_SUFFIX})`;
+/** Covers "G.C. Appliance No.". In "GC NG 47…" the N begins the name of the gas. */
+const GC_SUFFIX = `(?:(?=${GAP}N\\.?G)|${GAP}[a-z]{3,10}${GAP}(?:number|n[o0])|${OPTIONAL_SUFFIX})`;
 
 /** Where two labels start at one index, the earlier entry wins. */
 const LABEL_PATTERNS: [LabelKind, string[]][] = [
@@ -38,18 +38,19 @@ const LABEL_PATTERNS: [LabelKind, string[]][] = [
   [
     'serial',
     [
-      `(?:[s5]er[a-z1]?a[il1]|ser[il1]a|ser[il1]en?(?=${NUMBER})|er[il1]a[il1](?<![a-z]{7}))${OPTIONAL_SUFFIX}`,
-      `(?<![a-z])(?:ser|s|fabr?|unit|works)${GAP}(?:number|n[or°])`,
-      `${matchAnyPhrase('factory', 'production', 'manufacturing', 'appliance', 'boiler')}${GAP}(?:number|no)`,
+      `(?:[s5]er[a-z1]?a[il1]|ser[il1]a|ser[il1]en?(?=${NUMBER})|(?<![a-z]{2})er[il1]a[il1])${OPTIONAL_SUFFIX}`,
+      `(?<![a-z])(?:ser|s|fabr?|unit|works)${GAP}(?:number|n[o0r°])`,
+      `${matchAnyPhrase('factory', 'production', 'manufacturing', 'appliance', 'boiler')}${GAP}(?:number|n[o0])`,
       '(?<![a-z])S ?/ ?N(?:o(?![a-z]))?',
       matchWholeWord('S[.I]?N|matr(?:icola)?'),
     ],
   ],
-  ['fdCode', [`(?<![a-z])F\\.?D(?:${GAP}(?:code|no))?(?![a-z]{2})`]],
+  ['fdCode', [`(?<![a-z])F\\.?D(?:${GAP}(?:code|no))?(?![a-z](?!\\d\\d\\b)|\\d{5})`]],
   [
     'gasSetting',
     [
-      `${matchAnyPhrase('set', 'adjusted', 'regulated', 'configured', 'equipped', 'converted')}${GAP}(?:up ?)?(?:for|to)`,
+      // "Can be converted to LPG" says nothing about the present setting.
+      `(?<!be ?)${matchAnyPhrase('set', 'adjusted', 'regulated', 'configured', 'equipped', 'converted')}${GAP}(?:up ?)?(?:for|to)`,
       matchAnyPhrase('factory set', 'preset', 'for use with', 'for use on', 'gas type', 'type of gas', 'gas setting'),
     ],
   ],
@@ -57,7 +58,8 @@ const LABEL_PATTERNS: [LabelKind, string[]][] = [
     'otherNumber',
     [
       `${matchAnyPhrase('product', 'prod', 'art', 'part', 'order', 'item', 'cert')}(?:${NUMBER}|${GAP}(?:code|id))`,
-      matchWholeWord('art|article|part|p/n|order|batch|lot|code|ref|ean|certificate|ce|pin|date') + OPTIONAL_SUFFIX,
+      matchWholeWord('art|article|part|p/n|order|item|batch|lot|(?<!logic ?)code|ref|ean|certificate|ce|pin|date') +
+        OPTIONAL_SUFFIX,
       matchWholeWord('tel|telephone|phone|fax|helpline') + OPTIONAL_SUFFIX,
     ],
   ],
@@ -65,21 +67,31 @@ const LABEL_PATTERNS: [LabelKind, string[]][] = [
   [
     'model',
     [
-      `(?:(?:boiler|appliance) ?)?${matchAnyPhrase('model')}(?:${GAP}name|${GAP}no\\b| ?/ ?type)?`,
+      `(?:(?:boiler|appliance) ?)?${matchAnyPhrase('model')}(?:${GAP}name|${GAP}(?:number|no\\b)| ?/ ?type)?`,
       '^(?:boiler|appliance|product|trade)(?: ?(?:name|type)|(?![a-z]))',
-      '^(?:type|designation|mod\\.)',
+      '^(?:type|typ\\b|designation)',
+      matchWholeWord('mod'),
     ],
   ],
 ];
 
 const LABEL_PATTERN = new RegExp(LABEL_PATTERNS.map(([, patterns]) => `(${patterns.join('|')})`).join('|'), 'gi');
 
+/** Letters such as CE or FD can begin a serial number. */
+const SERIAL_START = /^[ .:#]*[a-z]{2,4}[ -]?\d{5}/i;
+
 export function findLabels(text: string): LabelMatch[] {
-  return Array.from(text.matchAll(LABEL_PATTERN)).flatMap((match) =>
+  const labels = Array.from(text.matchAll(LABEL_PATTERN)).flatMap((match) =>
     LABEL_PATTERNS.filter((_, index) => match[index + 1] !== undefined).map(([kind]) => ({
       kind,
       startIndex: match.index,
       endIndex: match.index + match[0].length,
     })),
   );
+  return labels.filter((label, index) => {
+    const previousLabel = labels[index - 1];
+    if (previousLabel?.kind !== 'serial') return true;
+    const serialStart = SERIAL_START.exec(text.slice(previousLabel.endIndex))?.[0] ?? '';
+    return label.startIndex >= previousLabel.endIndex + serialStart.length;
+  });
 }

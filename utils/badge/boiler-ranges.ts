@@ -7,20 +7,20 @@ const RANGE_NAMES_BY_MANUFACTURER = {
   Ideal: ['Logic', 'Vogue', 'Isar', 'Icos', 'Mexico', 'Independent', 'Esprit', 'Instinct'],
   Baxi: ['Duo-tec', 'EcoBlue', 'Megaflo', 'Neta-tec', 'Bermuda'],
   'Glow-worm': ['Flexicom', 'Ultracom', 'Betacom', 'Easicom', 'Ultimate', 'Micron', 'Hideaway'],
-  Potterton: ['Promax', 'Suprima', 'Titanium', 'Kingfisher'],
+  Potterton: ['Promax', 'Suprima', 'Puma', 'Titanium', 'Kingfisher'],
   Main: ['Eco Elite'],
   Viessmann: ['Vitodens', 'Vitopend'],
-  Alpha: ['InTec', 'E-Tec'],
+  Alpha: ['InTec', 'E-Tec', 'Evoke'],
   Vokera: ['Mynute', 'Unica', 'Linea', 'Easi-Heat'],
-  Ferroli: ['Modena', 'Optimax', 'Bluehelix', 'Domicompact'],
-  Ariston: ['E-Combi', 'Genus', 'microGenus', 'Alteas'],
+  Ferroli: ['Modena', 'Optimax', 'Bluehelix', 'DOMIcompact', 'DOMIcondens'],
+  Ariston: ['Clas ONE', 'Genus', 'microGenus', 'Alteas'],
   Biasi: ['Riva', 'Inovia', 'Garda'],
   Intergas: ['Xclusive', 'Xtreme'],
 };
 
 const RANGE_PATTERNS = Object.entries(RANGE_NAMES_BY_MANUFACTURER).map(([manufacturer, rangeNames]) => ({
   manufacturer,
-  pattern: new RegExp(`(?<![a-z])(?:${rangeNames.map(buildTolerantPattern).join('|')})`, 'i'),
+  pattern: new RegExp(`(?<![a-z]|\\bin )(?:${rangeNames.map(buildTolerantPattern).join('|')})`, 'i'),
 }));
 
 /** Returns the make whose range `text` names. */

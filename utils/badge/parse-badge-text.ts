@@ -16,12 +16,12 @@ export function parseBadgeText(lines: TextLine[], barcodePayloads: string[] = []
   const rows = arrangeRows(lines);
   const cells = splitIntoCells(rows);
   const manufacturer = readManufacturer(cells);
-  const serial = readSerial(cells, barcodePayloads);
+  const serial = readSerial(cells, barcodePayloads, manufacturer);
   const canHaveFdCode = manufacturer === null || manufacturer === 'Worcester Bosch';
   return {
     manufacturer,
     model: readModel(cells, manufacturer),
-    gcNumber: readGcNumber(cells),
+    gcNumber: readGcNumber(cells, manufacturer),
     serial,
     fdCode: canHaveFdCode ? readFdCode(cells, serial) : null,
     rawText: rows.map((row) => row.map((box) => box.text).join('  ')).join('\n'),

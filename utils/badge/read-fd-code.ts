@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
+import { getFdCodeFromSerial } from '@/utils/manufacture-date/get-boiler-age';
 import { findValueCells, type BadgeCell } from './badge-cells';
 import { repairDigits } from './ocr-text';
 
 /** Returns the printed FD code, or else the second group of a serial number with Worcester's 4-3-6-10 layout. */
 export function readFdCode(cells: BadgeCell[], serial: string | null): string | null {
   const [printedCode] = compact(findValueCells(cells, 'fdCode').map((cell) => parseFdCode(cell.value)));
-  return printedCode ?? /^\d{4}-(\d{3})-\d{6}-\d{10}$/.exec(serial ?? '')?.[1] ?? null;
+  return printedCode ?? getFdCodeFromSerial(serial);
 }
 
 function parseFdCode(value: string): string | null {

@@ -1,21 +1,13 @@
-import { compact, maxBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, maxBy, minBy, takeRightWhile, uniq } from 'es-toolkit';
 import type { GasType } from '@/utils/catalogue/boiler-model';
-import { findGcNumbers, matchGcNumberFormat, type GcNumberMatch } from '@/utils/catalogue/gc-number';
-import { findRowNeighbor, findValueCells, isSameColumn, type BadgeCell } from './badge-cells';
-import { repairDigits } from './ocr-text';
-import { findGasTypes, findSoleGasType, readGasSetting } from './read-gas-setting';
-
-interface GcCandidate {
-  gcNumber: string;
-  cell: BadgeCell;
-  /** The cell's text between this number and the one before it, and the one after it. */
-  prefix: string;
-  suffix: string;
-}
+import { findRowNeighbor, isSameColumn, type BadgeCell } from './badge-cells';
+import { findGcCandidates, type GcCandidate } from './find-gc-candidates';
+import { getSoleValue } from './get-sole-value';
+import { findGasTypes, findSoleGasType, hasGcNumberFormat, readGasSetting } from './read-gas-setting';
 
 /** Returns the badge's GC number; of several, the one for the gas that the boiler is set for. */
-export function readGcNumber(cells: BadgeCell[]): string | null {
-  const candidates = findCandidates(cells);
+export function readGcNumber(cells: BadgeCell[], manufacturer: string | null): string | null {
+  const candidates = findGcCandidates(cells, manufacturer);
   const gasTypes = findCandidateGasTypes(cells, candidates);
   if (gasTypes.every((gasType) => gasType === null)) return getSoleGcNumber(candidates);
 
@@ -27,66 +19,25 @@ export function readGcNumber(cells: BadgeCell[]): string | null {
 }
 
 function getSoleGcNumber(candidates: GcCandidate[]): string | null {
-  const [gcNumber, otherGcNumber] = uniq(candidates.map((candidate) => candidate.gcNumber));
-  return gcNumber && !otherGcNumber ? gcNumber : null;
-}
-
-function findCandidates(cells: BadgeCell[]): GcCandidate[] {
-  const labelledCells = findValueCells(cells, 'gcNumber');
-  const labelledCandidates = uniq(labelledCells).flatMap((cell) => createCandidates(cell, matchWithRepair(cell.value)));
-  const otherNumberCells = [...findValueCells(cells, 'otherNumber'), ...findValueCells(cells, 'serial')];
-  const unlabelledCandidates = cells
-    .filter((cell) => !labelledCells.includes(cell))
-    .flatMap((cell) => {
-      const matches = matchGcNumberFormat(cell.value).filter((match) =>
-        labelledCandidates.length > 0
-          ? labelledCandidates.some(({ gcNumber }) => isSameSeries(gcNumber, match.gcNumber)) ||
-            (!otherNumberCells.includes(cell) && isUnmistakable(cell, match))
-          : !otherNumberCells.includes(cell) && isUnmistakable(cell, match),
-      );
-      return createCandidates(cell, matches);
-    });
-  return [...labelledCandidates, ...unlabelledCandidates];
-}
-
-function matchWithRepair(text: string): GcNumberMatch[] {
-  const matches = [...matchGcNumberFormat(text), ...matchGcNumberFormat(repairDigits(text).replace(/[,:]/g, '.'))];
-  return sortBy(
-    uniqBy(matches, (match) => match.startIndex),
-    ['startIndex'],
-  );
-}
-
-/** The natural gas and LPG versions of a model usually differ only in the last two digits. */
-function isSameSeries(firstGcNumber: string, secondGcNumber: string): boolean {
-  return firstGcNumber.slice(0, -2) === secondGcNumber.slice(0, -2);
-}
-
-/** Without a label, seven digits in a row could be any number; only the 2-3-2 grouping marks a GC number. */
-function isUnmistakable(cell: BadgeCell, { gcNumber, startIndex, endIndex }: GcNumberMatch): boolean {
-  return /\D/.test(cell.value.slice(startIndex, endIndex)) && findGcNumbers(cell.text).includes(gcNumber);
-}
-
-function createCandidates(cell: BadgeCell, matches: GcNumberMatch[]): GcCandidate[] {
-  return matches.map(({ gcNumber, startIndex, endIndex }, index) => ({
-    gcNumber,
-    cell,
-    prefix: cell.value.slice(matches[index - 1]?.endIndex ?? 0, startIndex),
-    suffix: cell.value.slice(endIndex, matches[index + 1]?.startIndex),
-  }));
+  return getSoleValue(candidates.map((candidate) => candidate.gcNumber));
 }
 
 /** A badge names the gas on the same side of each number, so the side that tells most numbers apart is used for all. */
 function findCandidateGasTypes(cells: BadgeCell[], candidates: GcCandidate[]): (GasType | null)[] {
-  const gasTypesBySide = [findGasTypeBefore, findGasTypeAfter, findGasTypeInColumn].map((findGasType) =>
-    candidates.map((candidate) => findGasType(cells, candidate) ?? null),
-  );
+  const headingCells = findGasHeadings(cells);
+  const gasTypesBySide = [
+    candidates.map((candidate) => findGasTypeBefore(cells, candidate) ?? null),
+    candidates.map((candidate) => findGasTypeAfter(cells, candidate) ?? null),
+    candidates.map((candidate) => findGasTypeInColumn(headingCells, candidate) ?? null),
+  ];
   return maxBy(gasTypesBySide, (gasTypes) => uniq(compact(gasTypes)).length) ?? [];
 }
 
+/** Looks along the row, as far as a cell that belongs to another label or another GC number. */
 function findGasTypeBefore(cells: BadgeCell[], { cell, prefix }: GcCandidate): GasType | undefined {
-  const leftCell = findRowNeighbor(cells, cell, 'left');
-  return findGasTypes(prefix || (canQualifyNumber(leftCell) ? leftCell.value : '')).at(-1);
+  const leftCells = cells.slice(0, cells.indexOf(cell)).filter((other) => other.rowIndex === cell.rowIndex);
+  const qualifierCells = takeRightWhile(leftCells, (other) => canQualifyNumber(other) && !hasGcNumberFormat(other));
+  return findGasTypes([...qualifierCells.map(({ value }) => value), prefix].join(' ')).at(-1);
 }
 
 function findGasTypeAfter(cells: BadgeCell[], { cell, suffix }: GcCandidate): GasType | undefined {
@@ -94,23 +45,22 @@ function findGasTypeAfter(cells: BadgeCell[], { cell, suffix }: GcCandidate): Ga
   return findGasTypes(suffix || (rightCell?.labelKind === null ? rightCell.value : ''))[0];
 }
 
-/** Reads the nearest GC label in the column, or the heading of a table that has a column for each gas. */
-function findGasTypeInColumn(cells: BadgeCell[], { cell }: GcCandidate): GasType | undefined {
-  const gasCells = cells.filter((other) => canQualifyNumber(other) && findSoleGasType(other.value) !== null);
-  const isHeading = (heading: BadgeCell): boolean =>
-    gasCells.some(
-      (other) => other.rowIndex === heading.rowIndex && findSoleGasType(other.value) !== findSoleGasType(heading.value),
-    );
-  const headingCells = gasCells.filter(
-    (other) =>
-      isSameColumn(cell, other) &&
-      matchGcNumberFormat(other.value).length === 0 &&
-      (other.labelKind === 'gcNumber' || isHeading(other)),
-  );
-  const [nearestCell] = sortBy(headingCells, [(other) => Math.abs(other.centerY - cell.centerY)]);
-  return findGasTypes(nearestCell?.value ?? '')[0];
+function findGasTypeInColumn(headingCells: BadgeCell[], { cell }: GcCandidate): GasType | undefined {
+  const columnHeadings = headingCells.filter((heading) => isSameColumn(cell, heading));
+  const nearestHeading = minBy(columnHeadings, (heading) => Math.abs(heading.centerY - cell.centerY));
+  return findGasTypes(nearestHeading?.value ?? '')[0];
 }
 
-function canQualifyNumber(cell: BadgeCell | undefined): cell is BadgeCell {
-  return cell?.labelKind === null || cell?.labelKind === 'gcNumber';
+/** Finds the GC labels that name a gas, and the headings of a table that has a column for each gas. */
+function findGasHeadings(cells: BadgeCell[]): BadgeCell[] {
+  const gasCells = cells.filter(
+    (cell) => canQualifyNumber(cell) && findSoleGasType([cell]) !== null && !hasGcNumberFormat(cell),
+  );
+  return Object.values(groupBy(gasCells, (cell) => cell.rowIndex)).flatMap((rowCells) =>
+    findSoleGasType(rowCells) === null ? rowCells : rowCells.filter((cell) => cell.labelKind === 'gcNumber'),
+  );
+}
+
+function canQualifyNumber({ labelKind }: BadgeCell): boolean {
+  return labelKind === null || labelKind === 'gcNumber';
 }

@@ -1,13 +1,14 @@
-import { compact, orderBy } from 'es-toolkit';
+import { compact, escapeRegExp, orderBy } from 'es-toolkit';
+import { OWNER_BY_MANUFACTURER } from '@/utils/catalogue/manufacturer-owners';
 import { COMMON_MANUFACTURERS, normalizeManufacturer } from '@/utils/catalogue/manufacturers';
 import { findValueCells, type BadgeCell } from './badge-cells';
 import { findRangeManufacturer } from './boiler-ranges';
-import { buildTolerantPattern, compactText } from './ocr-text';
+import { buildTolerantPattern } from './ocr-text';
 
 /** Makes that are printed in several ways, or whose name is also an ordinary word ("mains", "main burner"). */
 const NAME_PATTERN_OVERRIDES: Record<string, string> = {
   'Worcester Bosch': `${buildTolerantPattern('worcester')}(?:[ ,]*bosch)?(?: ?group)?|b[o0]sch(?: ?group)?`,
-  Main: '^ma[il1]n(?=$| ?(?:heating|combi|eco|system|heat|\\d))',
+  Main: '^ma[il1]n(?=$| ?(?:heating|(?:gas )?boiler|combi|eco|system|\\d))',
 };
 
 const NAME_PATTERNS = COMMON_MANUFACTURERS.map((manufacturer) => ({
@@ -17,9 +18,6 @@ const NAME_PATTERNS = COMMON_MANUFACTURERS.map((manufacturer) => ({
     'i',
   ),
 }));
-
-/** These brands' badges carry the parent company's name and address. */
-const PARENT_BY_BRAND: Record<string, string> = { Potterton: 'Baxi', Main: 'Baxi', 'Glow-worm': 'Vaillant' };
 
 const COMPANY_NAME =
   /^([a-z][a-z &-]{1,29}?) ?(?:(?:heating|boilers|group|\(?uk\)?) ?){0,3}(?:ltd|limited|gmbh|plc|s\.p\.a)/i;
@@ -31,13 +29,13 @@ export function readManufacturer(cells: BadgeCell[]): string | null {
   );
   const candidates = compact([...printedNames, readUncommonManufacturer(cells), ...values.map(findRangeManufacturer)]);
   const [likeliestName = null] = candidates;
-  return candidates.find((name) => PARENT_BY_BRAND[name] === likeliestName) ?? likeliestName;
+  return candidates.find((name) => OWNER_BY_MANUFACTURER.get(name) === likeliestName) ?? likeliestName;
 }
 
 /** Takes a labelled name, or a company's name that is also printed on its own as a logo. */
 function readUncommonManufacturer(cells: BadgeCell[]): string | null {
   const logoTexts = compact(cells.map((cell) => COMPANY_NAME.exec(cell.value)?.[1])).filter((companyName) =>
-    cells.some((cell) => compactText(cell.value) === compactText(companyName)),
+    cells.some((cell) => cell.value.toLowerCase() === companyName.toLowerCase()),
   );
   const labelledNames = findValueCells(cells, 'manufacturer').map(
     ({ value }) => COMPANY_NAME.exec(value)?.[1] ?? /^[A-Z][A-Za-z-]{2,19}$/.exec(value)?.[0],
@@ -46,10 +44,9 @@ function readUncommonManufacturer(cells: BadgeCell[]): string | null {
   return name === undefined ? null : normalizeManufacturer(name);
 }
 
-/** Returns `text` without the name of `manufacturer` at its start. */
+/** Returns `text` without the name of `manufacturer` at its start or end. */
 export function removeManufacturer(text: string, manufacturer: string): string {
   const commonName = NAME_PATTERNS.find((entry) => entry.manufacturer === manufacturer)?.pattern.exec(text)?.[0];
-  const printedName = commonName ?? manufacturer;
-  if (!text.toLowerCase().startsWith(printedName.toLowerCase())) return text;
-  return text.slice(printedName.length).replace(/^[ .,:-]+/, '');
+  const name = escapeRegExp(commonName ?? manufacturer);
+  return text.replace(new RegExp(`^\\W*${name}[ .,:-]*| ${name}$`, 'i'), '');
 }

@@ -1,6 +1,8 @@
 import { clamp, maxBy, medianBy } from 'es-toolkit';
 import { findColumnNeighbor, findRowNeighbor, findValueCells, type BadgeCell } from './badge-cells';
 import { findRangeManufacturer } from './boiler-ranges';
+import { hasOnlyModelWords } from './manufacturer-conventions';
+import { repairDigits } from './ocr-text';
 import { removeManufacturer } from './read-manufacturer';
 
 const MAX_NAME_LENGTH = 60;
@@ -13,7 +15,7 @@ const NOT_A_NAME_PATTERNS = [
   // Flue types, gas categories and countries of destination
   /[BC]\d[23]x?\W{0,2}[BC]\d[23]|I ?2H|^GB\b/i,
   // Long numbers and dates
-  /\d{6}|\d{3} \d{3} \d|\d\d[./-]\d{2,3}[./-]\d\d/,
+  /^[^a-z]{5,}$|\d{6}|\d{3} \d{3} \d|\d\d[./-]\d{2,3}[./-]\d\d/i,
   // Addresses and notices
   /ltd|limited|gmbh|road|street|made ?in|www|must|instruction|install|warning|this|data ?(?:badge|plate)/i,
   // A description of any boiler
@@ -34,6 +36,7 @@ export function readModel(cells: BadgeCell[], manufacturer: string | null): stri
     const followsManufacturer = !cell.value.startsWith(name);
     return (
       (findRangeManufacturer(name) === null ? 0 : 3) +
+      (hasOnlyModelWords(name, manufacturer) ? 2 : 0) +
       (cell === labelledCell ? 2.5 : 0) +
       (isBesideLogo || followsManufacturer ? 1.5 : 0) +
       (/\d/.test(name) ? 1.5 : 0) +
@@ -47,7 +50,15 @@ export function readModel(cells: BadgeCell[], manufacturer: string | null): stri
   const nameCell = maxBy(candidateCells, scoreCell);
   if (!nameCell || !(scoreCell(nameCell) >= MIN_SCORE)) return null;
   const sizeCell = /\d/.test(getName(nameCell)) ? undefined : findContinuation(cells, nameCell);
-  return sizeCell ? `${getName(nameCell)} ${sizeCell.value}` : getName(nameCell);
+  return repairName(sizeCell ? `${getName(nameCell)} ${sizeCell.value}` : getName(nameCell));
+}
+
+/** Repairs a zero inside a word, and a letter inside a size. OV stands for open vent. */
+function repairName(name: string): string {
+  return name
+    .replace(/(?<=[a-z])0(?=[a-z])/g, 'o')
+    .replace(/(?<![\d.O])0(?=[a-z])|(?<=[a-z]{2})0\b/gi, 'O')
+    .replace(/(?<=\d)(?:O+(?!V)|[Il](?= ?kW))/gi, repairDigits);
 }
 
 function isPlausibleName(text: string): boolean {

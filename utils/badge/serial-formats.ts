@@ -1,8 +1,11 @@
+import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
 import { repairDigits, repairLetters } from './ocr-text';
 
 interface SerialFormat {
-  /** Matched against text without spaces. */
+  manufacturers: string[];
   pattern: RegExp;
+  /** Matches the letters and digits of a serial that began in this format, but has lost or gained some. */
+  damagedPattern: RegExp;
   formatGroups: (groups: string[]) => string;
 }
 
@@ -10,18 +13,24 @@ const DIGIT = '[0-9OoIlSsB]';
 const LETTER = '[A-Za-z0158]';
 
 const SERIAL_FORMATS: SerialFormat[] = [
-  // Worcester Bosch: factory, FD code, running number, product number.
+  // Factory, FD code, running number, product number.
   {
+    manufacturers: ['Worcester Bosch'],
+    damagedPattern: /^(?:\d{9,19}|\w{21,})$/,
     pattern: new RegExp(`(?<!\\d)(${DIGIT}{4})[-.]?(${DIGIT}{3})[-.]?(${DIGIT}{6})[-.]?([78]${DIGIT}{9})(?!\\d)`),
     formatGroups: (groups) => repairDigits(groups.join('-')),
   },
-  // The Vaillant group: 26 digits, N and a check digit.
+  // 26 digits, N and a check digit.
   {
+    manufacturers: ['Vaillant', 'Glow-worm'],
+    damagedPattern: /^(?!\w{28}$)21\d{8}/,
     pattern: new RegExp(`(2[1Il]${DIGIT}{24}[Nn]${DIGIT})`),
     formatGroups: (groups) => repairDigits(groups.join('')).toUpperCase(),
   },
-  // Baxi, Potterton and Main: three letters, nine digits and a two-letter modification level.
+  // Three letters, nine digits and a two-letter modification level.
   {
+    manufacturers: ['Baxi', 'Potterton', 'Main'],
+    damagedPattern: /^(?:[A-Z]{3}\d{5,9}[A-Z]?|[A-Z]{0,3}\d{5,8}[A-Z]{2}|[A-Z]{0,2}\d{9}[A-Z]{2})$/,
     pattern: new RegExp(`(?<!\\d)(?!\\d{3})(${LETTER}{3})(${DIGIT}{9})(?!\\d{2})(${LETTER}{2})(?![A-Za-z0-9])`),
     formatGroups: (groups) =>
       groups
@@ -38,4 +47,11 @@ export function findKnownFormatSerial(text: string): string | null {
     if (match) return formatGroups(match.slice(1));
   }
   return null;
+}
+
+export function isDamagedKnownFormat(serial: string, manufacturer: string | null): boolean {
+  const format = SERIAL_FORMATS.find(({ manufacturers }) => manufacturers.includes(manufacturer ?? ''));
+  return (
+    format !== undefined && !format.pattern.test(serial) && format.damagedPattern.test(normalizeSerialNumber(serial))
+  );
 }
