@@ -1,7 +1,4 @@
 // Redraws the sample badge photos and records their text: npx tsx dev/samples/draw-badge-samples.ts
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { format, resolveConfig } from 'prettier';
 import { pickOtherGasGcNumber, SEED_BOILERS, UPLOAD_CAMERA } from '@/benchmarks/badges/render-badge-photo';
 import { createBadgeContent, type BadgeBoiler } from '@/benchmarks/badges/renderer/badge-content';
 import { drawBadge, type BadgeLayout } from '@/benchmarks/badges/renderer/badge-layout';
@@ -10,8 +7,7 @@ import { photographBadge } from '@/benchmarks/badges/renderer/photograph-badge';
 import type { PlateStyle } from '@/benchmarks/badges/renderer/plate';
 import { TUNING_LAYOUTS } from '@/benchmarks/badges/renderer/tuning-layouts';
 import { createRandom } from '@/benchmarks/support/random';
-import { createOcrEngine } from '@/server/ocr/ocr-engine';
-import type { TextLine } from '@/utils/badge/text-line';
+import { writeSamples } from './write-samples';
 
 const PLATE_STYLE: PlateStyle = { fontFamily: 'arimo', backgroundColor: '#f1f1ec', inkColor: '#17181a' };
 const NOTICE_HEIGHT = 36;
@@ -63,22 +59,10 @@ async function drawSample(boiler: BadgeBoiler, layout: BadgeLayout): Promise<Buf
   return photographBadge(plate.canvas, pickPhotoConditions('clean', random), UPLOAD_CAMERA, random);
 }
 
-async function writeSamples(): Promise<void> {
-  const engine = await createOcrEngine(2);
-  const linesByFileName: Record<string, TextLine[]> = {};
-  for (const [fileName, boiler, layout] of SAMPLES) {
-    const jpeg = await drawSample(boiler, layout);
-    await writeFile(path.join(__dirname, fileName), jpeg);
-    const result = await engine.readPhoto(jpeg);
-    if (result.kind !== 'OK') throw new Error(`The OCR engine rejected ${fileName}: ${result.kind}`);
-    linesByFileName[fileName] = result.lines;
-  }
-
-  const filepath = path.join(__dirname, 'recorded-badge-lines.json');
-  const json = JSON.stringify(linesByFileName, (_, value: unknown) =>
-    typeof value === 'number' ? Math.round(value) : value,
-  );
-  await writeFile(filepath, await format(json, { ...(await resolveConfig(filepath)), filepath }));
+async function drawSamples(): Promise<void> {
+  const jpegByFileName: Record<string, Buffer> = {};
+  for (const [fileName, boiler, layout] of SAMPLES) jpegByFileName[fileName] = await drawSample(boiler, layout);
+  await writeSamples('recorded-badge-lines.json', jpegByFileName);
 }
 
-void writeSamples();
+void drawSamples();

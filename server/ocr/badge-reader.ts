@@ -1,5 +1,4 @@
 import { EventEmitter, once } from 'node:events';
-import { median } from 'es-toolkit';
 import { z } from 'zod';
 import { BADGE_READ_TIMEOUT_MS } from '@/utils/api/api-client';
 import { startOcrWorker, type WorkerResult, type WorkerState } from './ocr-worker';
@@ -34,6 +33,7 @@ interface BadgeReaderOptions {
 
 interface ReadTask {
   image: Buffer;
+  deadlineMs: number;
   finishTask: (result: BadgeReadResult) => void;
 }
 
@@ -42,13 +42,14 @@ const NETWORK_ALLOWANCE_MS = 1_000;
 /** The queue is filled to this share of the timeout, since read times vary. */
 const TARGET_LOAD = 0.75;
 const INITIAL_READ_DURATION_MS = 1_000;
-const DURATION_SAMPLE_COUNT = 9;
+/** The weight of the latest read in the moving average of read durations. */
+const LATEST_DURATION_WEIGHT = 0.3;
 
 export function createBadgeReader(options: BadgeReaderOptions): BadgeReader {
   const { workerCount, threadsPerWorker = 2, timeoutMs = BADGE_READ_TIMEOUT_MS - NETWORK_ALLOWANCE_MS } = options;
   const queue = new Set<ReadTask>();
   const startEvents = new EventEmitter();
-  let recentDurationsMs = [INITIAL_READ_DURATION_MS];
+  let readDurationMs = INITIAL_READ_DURATION_MS;
 
   const workers = Array.from({ length: workerCount }, () =>
     startOcrWorker({
@@ -56,7 +57,7 @@ export function createBadgeReader(options: BadgeReaderOptions): BadgeReader {
       readTimeoutMs: timeoutMs,
       onStartSettled() {
         startEvents.emit('settled');
-        dispatchNextTask();
+        advanceQueue();
       },
     }),
   );
@@ -72,24 +73,38 @@ export function createBadgeReader(options: BadgeReaderOptions): BadgeReader {
     queue.delete(task);
     const startedAtMs = performance.now();
     void worker.readPhoto(task.image).then((result) => {
-      if (result.kind === 'OK') {
-        recentDurationsMs = [...recentDurationsMs, performance.now() - startedAtMs].slice(-DURATION_SAMPLE_COUNT);
-      }
+      if (result.kind === 'OK')
+        readDurationMs += LATEST_DURATION_WEIGHT * (performance.now() - startedAtMs - readDurationMs);
       task.finishTask(result);
-      dispatchNextTask();
+      advanceQueue();
     });
   }
 
+  /** Reads can slow down and workers can stop, so a photo that was accepted may no longer be readable in time. */
+  function advanceQueue(): void {
+    let aheadCount = 0;
+    for (const task of queue) {
+      if (performance.now() + estimateDelayMs(aheadCount) > task.deadlineMs) task.finishTask({ kind: 'BUSY' });
+      else aheadCount++;
+    }
+    dispatchNextTask();
+  }
+
+  /** The time until a photo has been read, when `aheadCount` others are queued before it. */
+  function estimateDelayMs(aheadCount: number): number {
+    const occupiedCount = countWorkers('busy') + countWorkers('starting');
+    const runningCount = occupiedCount + countWorkers('idle');
+    return Math.ceil((occupiedCount + aheadCount + 1) / runningCount) * readDurationMs;
+  }
+
+  /** An idle worker always accepts, so that the estimate recovers after slow reads. */
   function hasCapacity(): boolean {
-    if (countWorkers('idle') > 0) return true;
-    const runningWorkerCount = workerCount - countWorkers('stopped');
-    const roundCount = 1 + Math.ceil((queue.size + 1) / runningWorkerCount);
-    return roundCount * median(recentDurationsMs) <= TARGET_LOAD * timeoutMs;
+    return countWorkers('idle') > 0 || estimateDelayMs(queue.size) <= TARGET_LOAD * timeoutMs;
   }
 
   function enqueuePhoto(image: Buffer, signal: AbortSignal): Promise<BadgeReadResult> {
     return new Promise((resolve) => {
-      const task = { image, finishTask };
+      const task = { image, deadlineMs: performance.now() + timeoutMs, finishTask };
       const timer = setTimeout(() => finishTask({ kind: 'BUSY' }), timeoutMs);
       const cancelTask = (): void => finishTask({ kind: 'CANCELLED' });
 

@@ -7,10 +7,10 @@ export interface GrayscaleImage {
   height: number;
 }
 
-/** The share of pixels at each end of the histogram that a contrast stretch may clip. */
-const CLIPPED_SHARE = 0.01;
-/** Stretching a narrower range of grey levels would only amplify noise. */
-const MIN_LEVEL_RANGE = 24;
+/** Bilinear sampling loses thin strokes in a greater reduction, so that starts from a half-size copy. */
+const MAX_DIRECT_REDUCTION = 1.9;
+
+const halfSizeCopies = new WeakMap<GrayscaleImage, GrayscaleImage>();
 
 export function getImageRectangle({ width, height }: GrayscaleImage): Rectangle {
   return { center: { x: width / 2, y: height / 2 }, width, height, angleRad: 0 };
@@ -18,26 +18,41 @@ export function getImageRectangle({ width, height }: GrayscaleImage): Rectangle 
 
 /** Resamples `region` to an upright image of `width` by `height`. Beyond its edges, `image` repeats its last pixel. */
 export function cropImage(image: GrayscaleImage, region: Rectangle, width: number, height: number): GrayscaleImage {
-  // A reduction averages several samples for each pixel, so that thin strokes survive.
-  const samplesPerSide = Math.max(1, Math.ceil(region.height / height / 1.6));
-  const [topLeft, topRight, , bottomLeft] = getCorners(region);
-  const columnCount = width * samplesPerSide;
-  const rowCount = height * samplesPerSide;
-  const stepX = (topRight.x - topLeft.x) / columnCount;
-  const stepY = (topRight.y - topLeft.y) / columnCount;
+  if (region.height / height > MAX_DIRECT_REDUCTION) {
+    const center = { x: region.center.x / 2, y: region.center.y / 2 };
+    const halfRegion = { ...region, center, width: region.width / 2, height: region.height / 2 };
+    return cropImage(halfSizeCopies.get(image) ?? createHalfSizeCopy(image), halfRegion, width, height);
+  }
 
-  const sums = new Float32Array(width * height);
-  for (let row = 0; row < rowCount; row++) {
-    let x = topLeft.x + ((bottomLeft.x - topLeft.x) * (row + 0.5)) / rowCount + stepX / 2 - 0.5;
-    let y = topLeft.y + ((bottomLeft.y - topLeft.y) * (row + 0.5)) / rowCount + stepY / 2 - 0.5;
-    const rowOffset = Math.floor(row / samplesPerSide) * width;
+  const [topLeft, topRight, , bottomLeft] = getCorners(region);
+  const stepX = (topRight.x - topLeft.x) / width;
+  const stepY = (topRight.y - topLeft.y) / width;
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const startX = topLeft.x + ((bottomLeft.x - topLeft.x) * (row + 0.5)) / height + stepX / 2 - 0.5;
+    const startY = topLeft.y + ((bottomLeft.y - topLeft.y) * (row + 0.5)) / height + stepY / 2 - 0.5;
     for (let column = 0; column < width; column++) {
-      let sum = 0;
-      for (let sample = 0; sample < samplesPerSide; sample++, x += stepX, y += stepY) sum += samplePixel(image, x, y);
-      sums[rowOffset + column]! += sum / (samplesPerSide * samplesPerSide);
+      pixels[row * width + column] = samplePixel(image, startX + column * stepX, startY + column * stepY);
     }
   }
-  return { pixels: new Uint8Array(sums), width, height };
+  return { pixels, width, height };
+}
+
+function createHalfSizeCopy(image: GrayscaleImage): GrayscaleImage {
+  const { pixels: source, width: sourceWidth } = image;
+  const width = Math.floor(sourceWidth / 2);
+  const height = Math.floor(image.height / 2);
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const upper = 2 * (row * sourceWidth + column);
+      const lower = upper + sourceWidth;
+      pixels[row * width + column] = (source[upper]! + source[upper + 1]! + source[lower]! + source[lower + 1]!) / 4;
+    }
+  }
+  const copy = { pixels, width, height };
+  halfSizeCopies.set(image, copy);
+  return copy;
 }
 
 function samplePixel({ pixels, width, height }: GrayscaleImage, x: number, y: number): number {
@@ -49,25 +64,4 @@ function samplePixel({ pixels, width, height }: GrayscaleImage, x: number, y: nu
   const upper = pixels[index]! + (pixels[index + 1]! - pixels[index]!) * (clampedX - column);
   const lower = pixels[index + width]! + (pixels[index + width + 1]! - pixels[index + width]!) * (clampedX - column);
   return upper + (lower - upper) * (clampedY - row);
-}
-
-/** Returns the pixels with their contrast stretched to the range from -1 to 1, which both models take. */
-export function normalizePixels({ pixels }: GrayscaleImage): Float32Array {
-  const histogram = new Uint32Array(256);
-  for (let index = 0; index < pixels.length; index++) histogram[pixels[index]!]!++;
-  const darkLevel = findLevel(histogram, pixels.length * CLIPPED_SHARE);
-  const lightLevel = findLevel(histogram, pixels.length * (1 - CLIPPED_SHARE));
-  const levelRange = Math.max(MIN_LEVEL_RANGE, lightLevel - darkLevel);
-  const valueByLevel = Float32Array.from(histogram, (_, level) =>
-    Math.max(-1, Math.min(1, (2 * level - darkLevel - lightLevel) / levelRange)),
-  );
-
-  const values = new Float32Array(pixels.length);
-  for (let index = 0; index < pixels.length; index++) values[index] = valueByLevel[pixels[index]!]!;
-  return values;
-}
-
-function findLevel(histogram: Uint32Array, darkerPixelCount: number): number {
-  let pixelCount = 0;
-  return histogram.findIndex((count) => (pixelCount += count) > darkerPixelCount);
 }

@@ -1,42 +1,109 @@
-import { mean, orderBy, sumBy } from 'es-toolkit';
+import { maxBy, mean, orderBy, partition, sumBy, takeWhile } from 'es-toolkit';
 import type { TextLine } from '@/utils/badge/text-line';
+import { fitBoxesToInk } from './fit-boxes-to-ink';
 import type { GrayscaleImage } from './grayscale-image';
 import { recognizeText, type RecognitionModel, type RecognizedLine } from './recognize-text';
-import { getCorners, type Rectangle } from './rectangle';
+import { getCorners, padRectangle, type Rectangle } from './rectangle';
 
-const MAX_BOX_COUNT = 150;
-const WIDTH_SCALE = 1;
+// Recognition time is proportional to the length of the text, measured in line heights.
+/** About five times a typical badge. In a photo with more text, the smallest print is left unread. */
+const MAX_TOTAL_LENGTH = 800;
+const MAX_REREAD_LENGTH = 150;
+
+const FIRST_READ_PIXELS_PER_STROKE = 10;
+const REREAD_PIXELS_PER_STROKE = 17;
+const REREAD_PADDING = 0.08;
 const ORIENTATION_SAMPLE_COUNT = 3;
+const MIN_ORIENTATION_CHARACTER_COUNT = 15;
+const CERTAIN_PROBABILITY = 0.92;
+/** Below this mean probability, a line is dirt, a pictogram or a barcode. */
 const MIN_LINE_PROBABILITY = 0.5;
+const MIN_NUMBER_CERTAINTY = 0.9;
+const MIN_TEXT_CERTAINTY = 0.8;
+const LONG_NUMBER = /(?:\d[ .-]?){6}/;
+/** No field is read from a rating, so a rough reading of it will do. */
+const RATING = /\d\.\d ?kW|Hz|\d ?bar|C\d3|80\/60/i;
 
 export async function readLines(
   model: RecognitionModel,
   image: GrayscaleImage,
   boxes: Rectangle[],
 ): Promise<TextLine[]> {
-  const sortedBoxes = orderBy(boxes, [(box) => box.width / box.height], ['desc']).slice(0, MAX_BOX_COUNT);
-  const sampleBoxes = sortedBoxes.splice(Math.floor(sortedBoxes.length / 3), ORIENTATION_SAMPLE_COUNT);
-  const sampleLines = await recognizeText(model, image, sampleBoxes, WIDTH_SCALE);
-  const flippedLines = await recognizeText(model, image, sampleBoxes.map(flipBox), WIDTH_SCALE);
-  const isUpsideDown = scoreLegibility(flippedLines) > scoreLegibility(sampleLines);
-  const otherLines = await recognizeText(
-    model,
-    image,
-    isUpsideDown ? sortedBoxes.map(flipBox) : sortedBoxes,
-    WIDTH_SCALE,
-  );
-  return [...(isUpsideDown ? flippedLines : sampleLines), ...otherLines]
+  const largestBoxes = limitLength(orderBy(boxes, ['height'], ['desc']), MAX_TOTAL_LENGTH);
+  const lines = await readUpright(model, image, fitBoxesToInk(image, largestBoxes));
+  return (await rereadDoubtfulLines(model, image, lines))
     .filter((line) => mean(line.probabilities) >= MIN_LINE_PROBABILITY)
     .map(({ text, box }) => ({ text, corners: getCorners(box) }));
 }
 
-function flipBox(box: Rectangle): Rectangle {
-  return { ...box, angleRad: box.angleRad + Math.PI };
+/** Reads a few boxes of medium length both ways up, unless the first way is clearly right, and the rest the better way. */
+async function readUpright(
+  model: RecognitionModel,
+  image: GrayscaleImage,
+  boxes: Rectangle[],
+): Promise<RecognizedLine[]> {
+  const readBoxes = (someBoxes: Rectangle[], turnRad: number): Promise<RecognizedLine[]> =>
+    recognizeText(
+      model,
+      image,
+      someBoxes.map((box) => ({ ...box, angleRad: box.angleRad + turnRad })),
+      FIRST_READ_PIXELS_PER_STROKE,
+    );
+
+  const otherBoxes = orderBy(boxes, [getLength], ['desc']);
+  const sampleBoxes = otherBoxes.splice(Math.floor(boxes.length / 4), ORIENTATION_SAMPLE_COUNT);
+  const sampleLines = await readBoxes(sampleBoxes, 0);
+  const probabilities = sampleLines.flatMap((line) => line.probabilities);
+  const isClearlyUpright =
+    probabilities.length >= MIN_ORIENTATION_CHARACTER_COUNT && mean(probabilities) > CERTAIN_PROBABILITY;
+  const turnedLines = isClearlyUpright ? [] : await readBoxes(sampleBoxes, Math.PI);
+
+  return sumBy(turnedLines, scoreLegibility) > sumBy(sampleLines, scoreLegibility)
+    ? [...turnedLines, ...(await readBoxes(otherBoxes, Math.PI))]
+    : [...sampleLines, ...(await readBoxes(otherBoxes, 0))];
 }
 
-function scoreLegibility(lines: RecognizedLine[]): number {
-  return sumBy(
-    lines.flatMap((line) => line.probabilities),
-    (probability) => probability ** 4,
+/** The first read condenses the text for speed. Doubtful lines get a wider one: numbers first, then the largest print. */
+async function rereadDoubtfulLines(
+  model: RecognitionModel,
+  image: GrayscaleImage,
+  lines: RecognizedLine[],
+): Promise<RecognizedLine[]> {
+  const [certainLines, unorderedLines] = partition(lines, (line) => !needsReread(line));
+  const doubtfulLines = orderBy(
+    unorderedLines,
+    [(line) => Number(LONG_NUMBER.test(line.text)), (line) => line.box.height],
+    ['desc', 'desc'],
   );
+  const boxes = doubtfulLines.map(({ box }) => padRectangle(box, REREAD_PADDING * box.height));
+  const rereadLines = await recognizeText(
+    model,
+    image,
+    limitLength(boxes, MAX_REREAD_LENGTH),
+    REREAD_PIXELS_PER_STROKE,
+  );
+  const bestLines = doubtfulLines.map((line, index) => ({
+    ...maxBy([line, rereadLines[index] ?? line], scoreLegibility),
+    box: line.box,
+  }));
+  return [...certainLines, ...bestLines];
+}
+
+function needsReread({ text, certainty }: RecognizedLine): boolean {
+  if (LONG_NUMBER.test(text)) return certainty < MIN_NUMBER_CERTAINTY;
+  return certainty < MIN_TEXT_CERTAINTY && !RATING.test(text);
+}
+
+function getLength(box: Rectangle): number {
+  return Math.max(1, box.width / box.height);
+}
+
+function limitLength(boxes: Rectangle[], maxLength: number): Rectangle[] {
+  let totalLength = 0;
+  return takeWhile(boxes, (box) => (totalLength += getLength(box)) <= maxLength);
+}
+
+/** Roughly the number of characters that were read with confidence. */
+function scoreLegibility({ probabilities }: RecognizedLine): number {
+  return sumBy(probabilities, (probability) => probability ** 4);
 }

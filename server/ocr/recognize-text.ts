@@ -1,5 +1,6 @@
-import { clamp, meanBy, sortBy } from 'es-toolkit';
+import { clamp, meanBy, memoize, sortBy } from 'es-toolkit';
 import type { InferenceSession } from 'onnxruntime-node';
+import { countStrokes } from './count-strokes';
 import { decodeCharacters, type Alphabet, type RecognizedText } from './decode-characters';
 import { cropImage, type GrayscaleImage } from './grayscale-image';
 import type { Rectangle } from './rectangle';
@@ -17,22 +18,31 @@ export interface RecognizedLine extends RecognizedText {
 const INPUT_HEIGHT_PX = 48;
 /** The model gives one output step for this much input width. */
 const STEP_WIDTH_PX = 8;
-const MIN_INPUT_WIDTH_PX = 32;
+const MARGINS_WIDTH_PX = 16;
+const MIN_WIDTH_SCALE = 0.4;
+const MAX_WIDTH_SCALE = 1.8;
 const MAX_INPUT_WIDTH_PX = 1600;
 /** A batch of this total width keeps two threads busy and still fits the processor's cache. */
 const MAX_BATCH_WIDTH_PX = 1200;
 /** The lines of a batch are stretched to one width, so their own widths must be alike. */
 const MAX_BATCH_WIDTH_RATIO = 1.25;
 
-/** Reads each box, in order. Time is proportional to `widthScale`, by which the text is stretched or condensed. */
+/** Reads each box, in order. Each line is stretched or condensed to `pixelsPerStroke`, to which time is proportional. */
 export async function recognizeText(
   { session, alphabet }: RecognitionModel,
   image: GrayscaleImage,
   boxes: Rectangle[],
-  widthScale: number,
+  pixelsPerStroke: number,
 ): Promise<RecognizedLine[]> {
-  const getInputWidth = (box: Rectangle): number =>
-    clamp((widthScale * INPUT_HEIGHT_PX * box.width) / box.height, MIN_INPUT_WIDTH_PX, MAX_INPUT_WIDTH_PX);
+  const getInputWidth = memoize((box: Rectangle) => {
+    const naturalWidth = (INPUT_HEIGHT_PX * box.width) / box.height;
+    const textWidth = clamp(
+      pixelsPerStroke * countStrokes(image, box),
+      MIN_WIDTH_SCALE * naturalWidth,
+      MAX_WIDTH_SCALE * naturalWidth,
+    );
+    return Math.min(textWidth + MARGINS_WIDTH_PX, MAX_INPUT_WIDTH_PX);
+  });
 
   const lines: RecognizedLine[] = [];
   for (const batch of groupIntoBatches(boxes, getInputWidth)) {

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { Point } from '@/utils/badge/text-line';
 
 /** `angleRad` is the direction of the width, clockwise from the image's x axis. */
@@ -45,4 +46,26 @@ export function enclosePoints(points: Point[], angleRad: number): Rectangle {
 
 export function padRectangle(rectangle: Rectangle, padding: number): Rectangle {
   return { ...rectangle, width: rectangle.width + 2 * padding, height: rectangle.height + 2 * padding };
+}
+
+/** The inverse of getImagePoint. */
+function getOffset({ center, angleRad }: Rectangle, { x, y }: Point): Point {
+  return {
+    x: (x - center.x) * Math.cos(angleRad) + (y - center.y) * Math.sin(angleRad),
+    y: (y - center.y) * Math.cos(angleRad) - (x - center.x) * Math.sin(angleRad),
+  };
+}
+
+export function containsPoint(rectangle: Rectangle, point: Point): boolean {
+  const { x, y } = getOffset(rectangle, point);
+  return Math.abs(x) <= rectangle.width / 2 && Math.abs(y) <= rectangle.height / 2;
+}
+
+/** The rectangles must have the same angle. */
+export function intersectRectangles(first: Rectangle, second: Rectangle): Rectangle {
+  const { width, height, angleRad } = second;
+  const clampedCorners = getCorners(first)
+    .map((corner) => getOffset(second, corner))
+    .map(({ x, y }) => getImagePoint(second, clamp(x, -width / 2, width / 2), clamp(y, -height / 2, height / 2)));
+  return enclosePoints(clampedCorners, angleRad);
 }

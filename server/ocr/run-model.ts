@@ -1,5 +1,6 @@
 import { Tensor, type InferenceSession } from 'onnxruntime-node';
-import { normalizePixels, type GrayscaleImage } from './grayscale-image';
+import type { GrayscaleImage } from './grayscale-image';
+import { normalizeContrast } from './normalize-contrast';
 
 const CHANNEL_COUNT = 3;
 
@@ -7,7 +8,7 @@ const CHANNEL_COUNT = 3;
 export async function runModel(session: InferenceSession, images: GrayscaleImage[]): Promise<Float32Array[]> {
   const { width, height } = images[0]!;
   const input = new Float32Array(images.length * CHANNEL_COUNT * width * height);
-  images.map(normalizePixels).forEach((values, imageIndex) => {
+  images.map(normalizeContrast).forEach((values, imageIndex) => {
     for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
       input.set(values, (imageIndex * CHANNEL_COUNT + channel) * values.length);
     }

@@ -1,15 +1,10 @@
 import sharp from 'sharp';
-import { parseBadgeText } from '@/utils/badge/parse-badge-text';
-import { createOcrEngine, type OcrEngine } from './ocr-engine';
-import type { PhotoResult, WorkerMessage } from './worker-messages';
+import { createOcrEngine } from './ocr-engine';
+import { readBadgePhoto } from './read-badge-photo';
+import type { WorkerMessage } from './worker-messages';
 
 function sendMessage(message: WorkerMessage): void {
   if (process.connected) process.send?.(message);
-}
-
-async function readBadge(engine: OcrEngine, photo: Uint8Array): Promise<PhotoResult> {
-  const result = await engine.readPhoto(photo);
-  return result.kind === 'OK' ? { kind: 'OK', reading: parseBadgeText(result.lines, result.barcodePayloads) } : result;
 }
 
 /** An unexpected error ends the process, and the parent starts another. */
@@ -22,9 +17,9 @@ async function runWorker(threadCount: number): Promise<void> {
 
   const engine = await createOcrEngine(threadCount);
   const blankPhoto = sharp({ create: { width: 320, height: 240, channels: 3, background: 'white' } });
-  await readBadge(engine, await blankPhoto.jpeg().toBuffer());
+  await engine.readPhoto(await blankPhoto.jpeg().toBuffer());
 
-  process.on('message', (photo: Uint8Array) => void readBadge(engine, photo).then(sendMessage));
+  process.on('message', (photo: Uint8Array) => void readBadgePhoto(engine, photo).then(sendMessage));
   sendMessage({ kind: 'READY' });
 }
 

@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { BadgeReader } from '@/server/ocr/badge-reader';
 import { BADGE_READ_TIMEOUT_MS } from '@/utils/api/api-client';
 import { errorResponseSchema } from '@/utils/api/error-response';
@@ -16,6 +17,12 @@ const scanRouteSchema = {
   response: { 200: badgeReadingSchema, '4xx': errorResponseSchema, 503: errorResponseSchema },
 };
 
+/** The body is streamed and never validated as a whole, so only the OpenAPI document gets its schema. */
+const swaggerTransform: typeof jsonSchemaTransform = (route) =>
+  jsonSchemaTransform({ ...route, schema: { ...route.schema, body: z.object({ image: z.file() }) } });
+
+const scanRouteOptions = { schema: scanRouteSchema, config: { swaggerTransform } };
+
 export function registerScanRoute(
   app: FastifyInstance,
   badgeReader: BadgeReader,
@@ -24,7 +31,7 @@ export function registerScanRoute(
   const receivePhoto = createPhotoReceiver(uploadLimits);
 
   app.register(multipart);
-  app.withTypeProvider<ZodTypeProvider>().post('/scan/badge', { schema: scanRouteSchema }, async (request, reply) => {
+  app.withTypeProvider<ZodTypeProvider>().post('/scan/badge', scanRouteOptions, async (request, reply) => {
     if (!badgeReader.hasCapacity()) throw createScanError('BUSY');
     const disconnection = new AbortController();
     reply.raw.once('close', () => disconnection.abort());
