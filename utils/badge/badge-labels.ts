@@ -50,7 +50,7 @@ const LABEL_PATTERNS: [LabelKind, string[]][] = [
     'gasSetting',
     [
       // "Can be converted to LPG" says nothing about the present setting.
-      `(?<!be ?)${matchAnyPhrase('set', 'adjusted', 'regulated', 'configured', 'equipped', 'converted')}${GAP}(?:up ?)?(?:for|to)`,
+      `(?<!be.{0,2})${matchAnyPhrase('set', 'adjusted', 'regulated', 'configured', 'equipped', 'converted')}${GAP}(?:up ?)?(?:for|to)`,
       matchAnyPhrase('factory set', 'preset', 'for use with', 'for use on', 'gas type', 'type of gas', 'gas setting'),
     ],
   ],
