@@ -1,7 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    // Unless queued, VoiceOver would cut a warning short to read the figure beside it.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    else AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

@@ -34,6 +34,8 @@ export function useAppQueryClient(showError: (message: string) => void): QueryCl
 
   useEffect(() => onlineManager.setEventListener(networkMonitor.subscribe), [networkMonitor]);
   useEffect(() => {
+    // focusManager outlives React when Android recreates the activity, and may have missed the last change.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();
   }, []);

@@ -1,34 +1,29 @@
-import { clamp, round } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/components/ui/theme';
 
-const ZOOM_STEP = 0.1;
+/** Android's zoom is linear in the camera's maximum, with no effect below 1 / maximum. iOS's is exponential. */
+const ZOOM_LEVELS = Platform.OS === 'ios' ? [0, 0.1, 0.2, 0.3] : [0, 0.3, 0.45, 0.6];
 
 interface ZoomButtonsProps {
-  /** 0 to 1. It is not a magnification factor, and its scale differs between iOS and Android. */
+  /** 0 to 1. It is not a magnification factor. */
   zoom: number;
   onChange: (zoom: number) => void;
 }
 
 export function ZoomButtons({ zoom, onChange }: ZoomButtonsProps): ReactElement {
-  const changeZoom = (step: number): void => onChange(clamp(round(zoom + step, 1), 0, 1));
+  const levelIndex = ZOOM_LEVELS.indexOf(zoom);
+  const changeZoom = (step: number): void => onChange(ZOOM_LEVELS[levelIndex + step] ?? zoom);
   return (
     <View style={styles.buttons}>
-      <IconButton
-        icon="minus"
-        label="Zoom out"
-        isRepeatable
-        isDisabled={zoom === 0}
-        onPress={() => changeZoom(-ZOOM_STEP)}
-      />
+      <IconButton icon="minus" label="Zoom out" isRepeatable isDisabled={zoom === 0} onPress={() => changeZoom(-1)} />
       <IconButton
         icon="plus"
         label="Zoom in"
         isRepeatable
-        isDisabled={zoom === 1}
-        onPress={() => changeZoom(ZOOM_STEP)}
+        isDisabled={zoom === ZOOM_LEVELS.at(-1)}
+        onPress={() => changeZoom(1)}
       />
     </View>
   );

@@ -28,7 +28,6 @@ export function PdfControls({ position, pageCount, onEnterPage, onShare }: PdfCo
         <IconButton
           icon="magnify-minus-outline"
           label="Zoom out"
-          isRepeatable
           isDisabled={scale <= 1}
           onPress={() => zoomToScale(scale - SCALE_STEP)}
         />
@@ -36,7 +35,6 @@ export function PdfControls({ position, pageCount, onEnterPage, onShare }: PdfCo
         <IconButton
           icon="magnify-plus-outline"
           label="Zoom in"
-          isRepeatable
           isDisabled={isLoading || scale >= MAX_PDF_SCALE}
           onPress={() => zoomToScale(scale + SCALE_STEP)}
         />

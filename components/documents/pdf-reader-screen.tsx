@@ -48,6 +48,7 @@ export function PdfReaderScreen({ document }: { document: StoredDocument }): Rea
         initialPage={document.lastPage}
         onLoad={setPageCount}
         onPageChange={position.recordPage}
+        onScaleChange={position.recordScale}
         onError={handleError}
       />
       {/* Not the Screen's footer, which would rise with the keyboard and cover the page number field. */}

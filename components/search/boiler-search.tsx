@@ -1,15 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { BoilerRow } from '@/components/boilers/boiler-row';
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
-import { MessageState } from '@/components/ui/message-state';
+import { layoutStyles } from '@/components/ui/layout-styles';
+import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { SearchField } from '@/components/ui/search-field';
 import { useBoilerSearch } from '@/hooks/catalogue/use-boiler-search';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import { formatCount } from '@/utils/text/format-count';
 import { ManufacturerFilter } from './manufacturer-filter';
+import { ResultCount } from './result-count';
 
 interface BoilerSearchProps {
   initialQuery?: string;
@@ -18,12 +19,6 @@ interface BoilerSearchProps {
   /** A button shown when nothing matches. */
   emptyAction?: ReactNode;
   onSelect: (boilerModel: BoilerModel) => void;
-}
-
-function formatResultCount(shownCount: number, totalCount: number): string {
-  return shownCount < totalCount
-    ? `Showing ${shownCount} of ${totalCount} – keep typing`
-    : formatCount(totalCount, 'boiler');
 }
 
 /** The search box, the manufacturer filter and the results. It fills a Screen that does not scroll. */
@@ -54,16 +49,14 @@ export function BoilerSearch({
         header={
           <>
             {fixedManufacturer === undefined && <ManufacturerFilter value={manufacturer} onChange={setManufacturer} />}
-            {totalCount > 0 && (
-              <AppText variant="label" color="secondaryText" aria-live="polite">
-                {formatResultCount(boilerModels.length, totalCount)}
-              </AppText>
-            )}
+            {totalCount > 0 && <ResultCount shownCount={boilerModels.length} totalCount={totalCount} />}
           </>
         }
         emptyState={
           searchQuery.isSuccess ? (
-            <MessageState icon="magnify-close" title="No boiler found – check GC number">
+            // Compact, because the keyboard is open.
+            <View style={layoutStyles.column}>
+              <Notice icon="magnify-close" message="No boiler found – check GC number" />
               {suggestedQuery !== null && (
                 <Button
                   variant="primary"
@@ -72,7 +65,7 @@ export function BoilerSearch({
                 />
               )}
               {emptyAction}
-            </MessageState>
+            </View>
           ) : (
             <QueryFallback query={searchQuery} errorTitle="Couldn't search the catalogue" />
           )

@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { layoutStyles } from './layout-styles';
-import { SPACING, useAppTheme } from './theme';
+import { useRegisterSheet } from './sheet-host';
+import { SPACING, TOUCH_TARGET_SIZE, useAppTheme } from './theme';
 
 export interface SheetProps {
   title: string;
@@ -20,7 +21,11 @@ export interface SheetProps {
 /** A question or a short list, in thumb reach. It is open for as long as it is rendered. */
 export function Sheet({ title, message, dismissLabel = 'Cancel', onDismiss, children }: SheetProps): ReactElement {
   const { palette } = useAppTheme();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.medium;
+  const insets = useSafeAreaInsets();
+  const paddingBottom = insets.bottom + SPACING.medium;
+  // Not a percentage: on iOS, Paper applies it to an inner view, where it would be a share of the sheet itself.
+  const maxHeight = useSafeAreaFrame().height - insets.top - TOUCH_TARGET_SIZE;
+  useRegisterSheet();
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -32,7 +37,7 @@ export function Sheet({ title, message, dismissLabel = 'Cancel', onDismiss, chil
         dismissable={false}
         dismissableBackButton
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, { backgroundColor: palette.surface, paddingBottom }]}
+        contentContainerStyle={[styles.sheet, { backgroundColor: palette.surface, paddingBottom, maxHeight }]}
         onDismiss={onDismiss}
       >
         <ScrollView role="dialog" aria-label={title} contentContainerStyle={layoutStyles.column}>
@@ -51,7 +56,7 @@ export function Sheet({ title, message, dismissLabel = 'Cancel', onDismiss, chil
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '92%',
+    flexShrink: 1,
     paddingTop: SPACING.large,
     paddingHorizontal: SPACING.medium,
     borderTopLeftRadius: SPACING.large,

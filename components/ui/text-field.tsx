@@ -42,8 +42,12 @@ export function TextField(props: TextFieldProps): ReactElement {
           outlineColor={controlOutline.borderColor}
           outlineStyle={[styles.outline, isHighContrast && { borderWidth: controlOutline.borderWidth }]}
           style={[styles.field, { backgroundColor: palette.surface, fontSize: isLarge ? 32 : 20 }]}
-          contentStyle={[isLarge ? styles.largeInput : styles.input, inputProps.multiline && styles.multilineInput]}
-          maxFontSizeMultiplier={isLarge ? 1.1 : undefined}
+          contentStyle={[
+            isLarge ? styles.largeInput : styles.input,
+            isWrapping && styles.wrappingInput,
+            inputProps.multiline && styles.multilineInput,
+          ]}
+          maxFontSizeMultiplier={isLarge ? 1.1 : 2}
           {...inputProps}
         />
         {accessory}
@@ -63,5 +67,7 @@ const styles = StyleSheet.create({
   outline: { borderRadius: CORNER_RADIUS },
   input: { minHeight: TOUCH_TARGET_SIZE },
   largeInput: { minHeight: MAIN_ACTION_HEIGHT, ...FONTS.bold },
+  // Paper gives a multiline input no padding on Android, and `paddingVertical` would lose to its longhands.
+  wrappingInput: { paddingTop: SPACING.medium, paddingBottom: SPACING.medium },
   multilineInput: { minHeight: 2 * TOUCH_TARGET_SIZE, paddingTop: SPACING.medium, paddingBottom: SPACING.medium },
 });

@@ -10,7 +10,8 @@ function playSound(assetId: number): Promise<void> {
 
 /** Beeps only: the preview has no notification or vibration. */
 export const browserTimerAlerter: TimerAlerter = {
-  prepareAlerts: () => Promise.resolve({ canNotify: true }),
+  prepareAlerts: () => Promise.resolve(),
+  hasNotificationPermission: () => Promise.resolve(true),
   scheduleNotification: () => Promise.resolve(),
   cancelNotification: () => Promise.resolve(),
   playCountdownBeep: () => playSound(countdownBeepSound),

@@ -41,6 +41,11 @@ export function useDownloadQueue(): () => void {
     meta,
   });
 
+  // Android can recreate the activity, and so this hook, without ending the first queue's download.
+  useEffect(() => {
+    queue.setPaused(false);
+    return () => queue.setPaused(true);
+  }, [queue]);
   useEffect(() => processDownloads(), [processDownloads, syncedAtMs]);
   useEffect(() => onlineManager.subscribe((isOnline) => isOnline && resumeDownloads()), [resumeDownloads]);
   // iOS drops a download's connection when it suspends the app.

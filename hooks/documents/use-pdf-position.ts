@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
+import { clamp } from 'es-toolkit';
 import { useState, type RefObject } from 'react';
 import { useServices } from '@/hooks/use-services';
 import type { StoredDocument } from '@/utils/documents/library-document';
 import { saveLastPage } from '@/utils/documents/library-repository';
-import type { PdfViewHandle, PdfViewport } from '@/utils/documents/pdf-view-props';
+import { MAX_PDF_SCALE, type PdfViewHandle, type PdfViewport } from '@/utils/documents/pdf-view-props';
 
 export interface PdfPosition extends PdfViewport {
   /** Records a page that the view has scrolled to. */
   recordPage: (page: number) => void;
+  recordScale: (scale: number) => void;
   goToPage: (page: number) => void;
   zoomToScale: (scale: number) => void;
 }
@@ -32,11 +34,13 @@ export function usePdfPosition(document: StoredDocument, viewRef: RefObject<PdfV
     page,
     scale,
     recordPage,
+    recordScale: setScale,
     goToPage: (newPage) => {
       recordPage(newPage);
       viewRef.current?.setPage(newPage);
     },
-    zoomToScale: (newScale) => {
+    zoomToScale: (requestedScale) => {
+      const newScale = clamp(requestedScale, 1, MAX_PDF_SCALE);
       setScale(newScale);
       viewRef.current?.setViewport({ page, scale: newScale });
     },

@@ -71,10 +71,10 @@ test('turns the photo until the device finds a field', async () => {
   expect(screen.getByLabelText('GC number')).toHaveDisplayValue(DEVICE_GC_NUMBER);
 });
 
-test('says what to do when the device fails too', async () => {
+test('shows the photo to type from when the device fails too', async () => {
   await photographBadge('offline', () => Promise.reject(new Error('Text recognition failed')));
 
-  expect(screen.getByText("Couldn't read that photo – try again, or use Search")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your photo of the data badge')).toBeOnTheScreen();
 });
 
 test('deletes its photos when the scan ends', async () => {

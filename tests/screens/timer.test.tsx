@@ -53,7 +53,7 @@ test('beeps at 3, 2 and 1', async () => {
 
 test('beeps and vibrates at zero with notifications denied', async () => {
   const services = await createTestServices();
-  services.timerAlerter.prepareAlerts.mockResolvedValue({ canNotify: false });
+  services.timerAlerter.hasNotificationPermission.mockResolvedValue(false);
   await startTimer(services);
 
   await advanceTime(60_000);

@@ -24,6 +24,16 @@ interface JsonRequest<Data> extends Pick<RequestInit, 'method' | 'body'> {
   cancelSignal?: AbortSignal;
 }
 
+/** On Android, expo/fetch's text() never settles after a network error or an abort. */
+function readBodyText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = (): void => reject(new Error('signal was aborted before the response body was read'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    response.text().then(resolve, reject);
+  });
+}
+
 export function createApiClient(baseUrl: string, sendRequest: FetchFunction): ApiClient {
   async function requestJson<Data>(request: JsonRequest<Data>): Promise<ApiResult<Data>> {
     const { path, schema, timeoutMs, cancelSignal, ...init } = request;
@@ -33,7 +43,7 @@ export function createApiClient(baseUrl: string, sendRequest: FetchFunction): Ap
     try {
       const response = await sendRequest(baseUrl + path, { ...init, signal });
       if (!response.ok) return { kind: 'HTTP_ERROR', status: response.status };
-      const body = schema.safeParse(JSON.parse(await response.text()));
+      const body = schema.safeParse(JSON.parse(await readBodyText(response, signal)));
       return body.success ? { kind: 'OK', data: body.data } : { kind: 'INVALID_RESPONSE' };
     } catch (error) {
       // expo/fetch rejects an aborted request with a plain Error, so only the signals tell the causes apart.

@@ -10,7 +10,15 @@ const FIT_WIDTH_POLICY = 0;
  * props change only to zoom, with the page to stay on; page turns use the setPage command; and onPageChanged never
  * feeds `page`, which would reload in the middle of a scroll.
  */
-export function PdfView({ ref, uri, initialPage, onLoad, onPageChange, onError }: PdfViewProps): ReactElement {
+export function PdfView({
+  ref,
+  uri,
+  initialPage,
+  onLoad,
+  onPageChange,
+  onScaleChange,
+  onError,
+}: PdfViewProps): ReactElement {
   const pdfRef = useRef<ComponentRef<typeof Pdf>>(null);
   const [viewport, setViewport] = useState({ page: initialPage, scale: 1 });
   useImperativeHandle(ref, () => ({ setPage: (page) => pdfRef.current?.setPage(page), setViewport }), []);
@@ -26,6 +34,7 @@ export function PdfView({ ref, uri, initialPage, onLoad, onPageChange, onError }
       style={styles.pdf}
       onLoadComplete={(pageCount) => onLoad(pageCount)}
       onPageChanged={(page) => onPageChange(page)}
+      onScaleChanged={onScaleChange}
       onError={onError}
     />
   );

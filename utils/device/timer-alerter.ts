@@ -6,7 +6,12 @@ import appConfig from '@/app.json';
 import countdownBeepSound from '@/assets/sounds/countdown-beep.wav';
 import endBeepSound from '@/assets/sounds/end-beep.wav';
 import type { TimerAlerter } from '@/utils/gas-rate/timer-alerter';
-import { cancelNotification, requestNotificationPermission, scheduleNotification } from './timer-notification';
+import {
+  cancelNotification,
+  hasNotificationPermission,
+  requestNotificationPermission,
+  scheduleNotification,
+} from './timer-notification';
 
 const KEEP_AWAKE_TAG = 'gas-rate-timer';
 const FIRST_API_LEVEL_WITH_EXACT_ALARM_SETTING = 31;
@@ -38,8 +43,9 @@ const hasExactAlarmSetting = Platform.OS === 'android' && Platform.Version >= FI
 export const timerAlerter: TimerAlerter = {
   prepareAlerts: async () => {
     getPlayers();
-    return { canNotify: await requestNotificationPermission() };
+    await requestNotificationPermission();
   },
+  hasNotificationPermission,
   scheduleNotification,
   cancelNotification,
   playCountdownBeep: () => playFromStart(getPlayers().countdownBeep),

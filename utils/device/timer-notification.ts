@@ -1,19 +1,26 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** Android fixes a channel's sound and vibration when it is created: changing them needs a new id. */
 const CHANNEL_ID = 'gas-rate-timer-1';
 /** One fixed id, so that a later run of the app can cancel the notification without having stored anything. */
 const NOTIFICATION_ID = 'gas-rate-timer';
 
-// In the foreground, the app's own beep, vibration and prompt are the alert.
+// While the app is active, its own beep, vibration and prompt are the alert. Under iOS's Control Centre it is not.
 Notifications.setNotificationHandler({
-  handleNotification: () =>
-    Promise.resolve({ shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: () => {
+    const isShown = AppState.currentState !== 'active';
+    return Promise.resolve({
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    });
+  },
 });
 
-/** Resolves to whether notifications are allowed. It prompts while the system still permits that. */
-export async function requestNotificationPermission(): Promise<boolean> {
+/** Prompts while the system still permits that. */
+export async function requestNotificationPermission(): Promise<void> {
   // Android shows the permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Gas rate timer',
@@ -22,9 +29,12 @@ export async function requestNotificationPermission(): Promise<boolean> {
     vibrationPattern: [0, 600, 200, 600, 200, 600],
   });
   const permission = await Notifications.getPermissionsAsync();
-  if (permission.granted || !permission.canAskAgain) return permission.granted;
-  const answer = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-  return answer.granted;
+  if (permission.granted || !permission.canAskAgain) return;
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+}
+
+export async function hasNotificationPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
 }
 
 /** iOS truncates a date to the second, and Android an interval; either would alert up to 1 s early. */

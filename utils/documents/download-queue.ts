@@ -22,6 +22,8 @@ export interface DownloadQueue {
    * change to the rows, the catalogue or the network. It resolves when the queue is empty or the phone is offline.
    */
   processDownloads: () => Promise<void>;
+  /** While paused, the active download is aborted and no other starts. */
+  setPaused: (isPaused: boolean) => void;
 }
 
 /** The queue itself is the documentDownloads table, so it survives a restart. Create one worker for it a launch. */
@@ -29,6 +31,7 @@ export function createDownloadQueue(options: DownloadQueueOptions): DownloadQueu
   const { database, fileStore, apiClient, isOnline, onChange, onProgress, onInvalidFile } = options;
   let activeController: AbortController | null = null;
   let hasRecovered = false;
+  let isPaused = false;
 
   async function runDownload({ contentHash, sizeBytes }: RemoteFile, url: string): Promise<void> {
     activeController = new AbortController();
@@ -50,7 +53,7 @@ export function createDownloadQueue(options: DownloadQueueOptions): DownloadQueu
     if (!hasRecovered) await recoverDocuments(options);
     hasRecovered = true;
 
-    while (true) {
+    while (!isPaused) {
       await reconcileDownloads(options);
       const remoteFile = apiClient && isOnline() ? await claimNextDownload(database) : null;
       onChange();
@@ -64,6 +67,10 @@ export function createDownloadQueue(options: DownloadQueueOptions): DownloadQueu
       const controller = activeController;
       if (!(await hasActiveDownload(database))) controller?.abort();
       await drainQueue();
+    },
+    setPaused: (isNowPaused) => {
+      isPaused = isNowPaused;
+      if (isPaused) activeController?.abort();
     },
   };
 }

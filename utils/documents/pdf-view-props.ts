@@ -21,5 +21,7 @@ export interface PdfViewProps {
   initialPage: number;
   onLoad: (pageCount: number) => void;
   onPageChange: (page: number) => void;
+  /** Reports a pinch or a double tap. */
+  onScaleChange: (scale: number) => void;
   onError: () => void;
 }

@@ -1,6 +1,7 @@
 import { fitSize } from '@/utils/photos/fit-size';
 import { getFrameCrop, type FrameGeometry } from '@/utils/photos/frame-geometry';
 import type { Photo, PhotoTransform, Size } from '@/utils/photos/image-processor';
+import { recognizeInAnyOrientation } from '@/utils/photos/recognize-in-any-orientation';
 import type { Services } from '@/utils/services';
 import { parseMeterText } from './parse-meter-text';
 
@@ -28,14 +29,18 @@ function getMeterTransform(geometry: FrameGeometry | null, size: Size): PhotoTra
 
 /** Crops the photo to the frame and reads it on the device. `startReading` is given when this is an end reading. */
 export async function readMeterPhoto(
-  { imageProcessor, textRecognizer }: Pick<Services, 'imageProcessor' | 'textRecognizer'>,
+  services: Pick<Services, 'imageProcessor' | 'textRecognizer'>,
   { uri, geometry, shutterAtMs }: MeterPhotoSource,
   startReading: string | null,
 ): Promise<MeterScan> {
+  const { imageProcessor } = services;
   const photo = await imageProcessor
     .transformPhoto(uri, (size) => getMeterTransform(geometry, size))
     .finally(() => imageProcessor.deletePhoto(uri));
-  // When recognition fails, the photo is still shown to type from.
-  const lines = await textRecognizer.recognizeLines(photo.uri).catch(() => []);
+  const lines = await recognizeInAnyOrientation(
+    services,
+    photo.uri,
+    (textLines) => parseMeterText(textLines, startReading) !== null,
+  );
   return { photo, shutterAtMs, reading: parseMeterText(lines, startReading) };
 }

@@ -1,6 +1,7 @@
 export interface TimerAlerter {
   /** Sets up sound and notifications, and asks for the notification permission if it can. */
-  prepareAlerts: () => Promise<{ canNotify: boolean }>;
+  prepareAlerts: () => Promise<void>;
+  hasNotificationPermission: () => Promise<boolean>;
   /** Replaces any scheduled notification. It shows only while the app is in the background. */
   scheduleNotification: (alertAtMs: number) => Promise<void>;
   /** Removes the notification, whether scheduled or already shown. */

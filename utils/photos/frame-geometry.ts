@@ -15,11 +15,26 @@ export function getFrameGeometry(view: Size, frameAspectRatio: number): FrameGeo
   return { view, frame: { width, height: width / frameAspectRatio } };
 }
 
-/** The part of `photo` that the frame showed. The preview fills its view and hides the overflow. */
-export function getFrameCrop({ view, frame }: FrameGeometry, photo: Size): CropRectangle {
-  const dpPerPixel = Math.max(view.width / photo.width, view.height / photo.height);
-  const width = Math.min(photo.width, Math.round((CROP_MARGIN_FACTOR * frame.width) / dpPerPixel));
-  const height = Math.min(photo.height, Math.round((CROP_MARGIN_FACTOR * frame.height) / dpPerPixel));
+function isLandscape({ width, height }: Size): boolean {
+  return width > height;
+}
+
+/** The frame's size in `photo`. The preview fills its view and hides the overflow. */
+function getFrameSizePx({ view, frame }: FrameGeometry, photo: Size): Size {
+  if (isLandscape(photo) === isLandscape(view)) {
+    const dpPerPixel = Math.max(view.width / photo.width, view.height / photo.height);
+    return { width: frame.width / dpPerPixel, height: frame.height / dpPerPixel };
+  }
+  // The photo follows the phone's tilt although the screen is locked upright. A square holds the frame on either axis.
+  const sidePx = frame.width / Math.max(view.width / photo.height, view.height / photo.width);
+  return { width: sidePx, height: sidePx };
+}
+
+/** The part of `photo` that the frame showed. */
+export function getFrameCrop(geometry: FrameGeometry, photo: Size): CropRectangle {
+  const frameSize = getFrameSizePx(geometry, photo);
+  const width = Math.min(photo.width, Math.round(CROP_MARGIN_FACTOR * frameSize.width));
+  const height = Math.min(photo.height, Math.round(CROP_MARGIN_FACTOR * frameSize.height));
   return {
     originX: Math.floor((photo.width - width) / 2),
     originY: Math.floor((photo.height - height) / 2),

@@ -3,13 +3,11 @@ import { BADGE_PHOTO_JPEG_QUALITY, BADGE_PHOTO_MAX_SIDE_PX } from '@/utils/badge
 import { parseBadgeText } from '@/utils/badge/parse-badge-text';
 import { fitSize } from '@/utils/photos/fit-size';
 import type { ImageProcessor, Photo } from '@/utils/photos/image-processor';
+import { recognizeInAnyOrientation } from '@/utils/photos/recognize-in-any-orientation';
 import type { Services } from '@/utils/services';
 import { hasAnyField, type ScanRecord } from './scan-record';
 
 type ReaderServices = Pick<Services, 'apiClient' | 'imageProcessor' | 'textRecognizer'>;
-
-/** ML Kit is given the file's orientation, not the text's. */
-const RETRY_ROTATIONS_DEGREES = [90, 270, 180];
 
 /** Replaces the camera's or the picker's file with a small copy that has no location data. */
 export async function resizeBadgePhoto(imageProcessor: ImageProcessor, sourceUri: string): Promise<Photo> {
@@ -37,20 +35,11 @@ export async function readBadgePhoto(
   return { ...(await readOnDevice(services, photoUri)), engine: 'device' };
 }
 
-async function readOnDevice(
-  { imageProcessor, textRecognizer }: ReaderServices,
-  photoUri: string,
-): Promise<BadgeReading> {
-  let lines = await textRecognizer.recognizeLines(photoUri);
-  for (const rotationDegrees of RETRY_ROTATIONS_DEGREES) {
-    if (hasAnyField(parseBadgeText(lines))) break;
-    const rotatedPhoto = await imageProcessor.transformPhoto(photoUri, () => ({ rotationDegrees, jpegQuality: 1 }));
-    const rotatedLines = await textRecognizer
-      .recognizeLines(rotatedPhoto.uri)
-      .finally(() => imageProcessor.deletePhoto(rotatedPhoto.uri));
-    if (hasAnyField(parseBadgeText(rotatedLines))) lines = rotatedLines;
-  }
+async function readOnDevice(services: ReaderServices, photoUri: string): Promise<BadgeReading> {
+  const lines = await recognizeInAnyOrientation(services, photoUri, (textLines) =>
+    hasAnyField(parseBadgeText(textLines)),
+  );
   // A barcode only corroborates the serial number, so a failed scan for one does not fail the reading.
-  const barcodePayloads = await textRecognizer.recognizeBarcodes(photoUri).catch(() => []);
+  const barcodePayloads = await services.textRecognizer.recognizeBarcodes(photoUri).catch(() => []);
   return parseBadgeText(lines, barcodePayloads);
 }

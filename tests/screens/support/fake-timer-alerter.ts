@@ -3,7 +3,8 @@ export function createFakeTimerAlerter() {
   const alerter = {
     notificationAtMs: null,
     isScreenAwake: false,
-    prepareAlerts: jest.fn(async () => ({ canNotify: true })),
+    prepareAlerts: jest.fn(async () => {}),
+    hasNotificationPermission: jest.fn(async () => true),
     scheduleNotification: async (alertAtMs) => void (alerter.notificationAtMs = alertAtMs),
     cancelNotification: async () => void (alerter.notificationAtMs = null),
     playCountdownBeep: jest.fn(async () => {}),

@@ -94,3 +94,13 @@ describe('readBadge', () => {
     expect(await client.readBadge(JPEG, controller.signal)).toEqual({ kind: 'CANCELLED' });
   });
 });
+
+test('returns TIMEOUT when the body never settles, as on Android after a lost connection', async () => {
+  jest.useFakeTimers();
+  const client = createApiClient('', async () => ({ ok: true, text: () => new Promise(() => {}) }));
+
+  const resultPromise = client.getCatalogueChanges(0);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await resultPromise).toEqual({ kind: 'TIMEOUT' });
+});

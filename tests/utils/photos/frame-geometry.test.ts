@@ -12,6 +12,12 @@ test('crops a photo that is wider than the preview to the frame and its margin',
   });
 });
 
+test('crops a square from the landscape photo of a tilted phone', () => {
+  const geometry = { view: { width: 400, height: 800 }, frame: { width: 320, height: 80 } };
+
+  expect(getFrameCrop(geometry, { width: 4000, height: 3000 })).toMatchObject({ width: 1840, height: 1840 });
+});
+
 test('keeps the crop inside any photo', () => {
   const size = fc.record({ width: fc.integer({ min: 200, max: 8000 }), height: fc.integer({ min: 200, max: 8000 }) });
 
