@@ -90,7 +90,7 @@ function readStep(probabilityByClass: Float32Array, { classCount, zeroClassIndex
   return { character, probability, isRead, isSpace: spaceProbability > MIN_SPACE_PROBABILITY };
 }
 
-/** A character spans several steps. Keeps the highest probability of each, and clears its traces in the gaps beside it. */
+/** A character spans several steps. Keeps its highest probability, and clears its traces in the gaps beside it. */
 function collapseRepeats(steps: Step[]): Step[] {
   const collapsedSteps: Step[] = [];
   steps.forEach((step, index) => {

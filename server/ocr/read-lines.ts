@@ -12,10 +12,10 @@ const MAX_REREAD_LENGTH = 150;
 
 const FIRST_READ_PIXELS_PER_STROKE = 10;
 const REREAD_PIXELS_PER_STROKE = 17;
-const REREAD_PADDING = 0.08;
+const REREAD_PADDING_SHARE = 0.08;
 const ORIENTATION_SAMPLE_COUNT = 3;
 const MIN_ORIENTATION_CHARACTER_COUNT = 15;
-const CERTAIN_PROBABILITY = 0.92;
+const CLEARLY_UPRIGHT_PROBABILITY = 0.92;
 /** Below this mean probability, a line is dirt, a pictogram or a barcode. */
 const MIN_LINE_PROBABILITY = 0.5;
 const MIN_NUMBER_CERTAINTY = 0.9;
@@ -36,7 +36,7 @@ export async function readLines(
     .map(({ text, box }) => ({ text, corners: getCorners(box) }));
 }
 
-/** Reads a few boxes of medium length both ways up, unless the first way is clearly right, and the rest the better way. */
+/** A few boxes of medium length decide which way up all are read. */
 async function readUpright(
   model: RecognitionModel,
   image: GrayscaleImage,
@@ -55,7 +55,7 @@ async function readUpright(
   const sampleLines = await readBoxes(sampleBoxes, 0);
   const probabilities = sampleLines.flatMap((line) => line.probabilities);
   const isClearlyUpright =
-    probabilities.length >= MIN_ORIENTATION_CHARACTER_COUNT && mean(probabilities) > CERTAIN_PROBABILITY;
+    probabilities.length >= MIN_ORIENTATION_CHARACTER_COUNT && mean(probabilities) > CLEARLY_UPRIGHT_PROBABILITY;
   const turnedLines = isClearlyUpright ? [] : await readBoxes(sampleBoxes, Math.PI);
 
   return sumBy(turnedLines, scoreLegibility) > sumBy(sampleLines, scoreLegibility)
@@ -63,7 +63,7 @@ async function readUpright(
     : [...sampleLines, ...(await readBoxes(otherBoxes, 0))];
 }
 
-/** The first read condenses the text for speed. Doubtful lines get a wider one: numbers first, then the largest print. */
+/** The first read condenses the text for speed. Doubtful lines get a wider one: numbers first, then large print. */
 async function rereadDoubtfulLines(
   model: RecognitionModel,
   image: GrayscaleImage,
@@ -75,7 +75,7 @@ async function rereadDoubtfulLines(
     [(line) => Number(LONG_NUMBER.test(line.text)), (line) => line.box.height],
     ['desc', 'desc'],
   );
-  const boxes = doubtfulLines.map(({ box }) => padRectangle(box, REREAD_PADDING * box.height));
+  const boxes = doubtfulLines.map(({ box }) => padRectangle(box, REREAD_PADDING_SHARE * box.height));
   const rereadLines = await recognizeText(
     model,
     image,

@@ -27,7 +27,7 @@ const MAX_BATCH_WIDTH_PX = 1200;
 /** The lines of a batch are stretched to one width, so their own widths must be alike. */
 const MAX_BATCH_WIDTH_RATIO = 1.25;
 
-/** Reads each box, in order. Each line is stretched or condensed to `pixelsPerStroke`, to which time is proportional. */
+/** Reads each box, in order. Lines are stretched or condensed to `pixelsPerStroke`, to which time is proportional. */
 export async function recognizeText(
   { session, alphabet }: RecognitionModel,
   image: GrayscaleImage,

@@ -10,6 +10,7 @@ const GAS_NAME =
   /(G ?2[0O]|(?<![a-z])N\.? ?G(?![a-z])|natura|nat\.? ?gas|methane)|G ?3[01Il]|L[. ]{0,2}P[. ]{0,2}[G6]|propan/gi;
 /** The test gases of EN 437. Unlike "LPG", they seldom appear in notes about conversion kits. */
 const TEST_GAS_CODE = /G ?(?:20|3[01])/;
+const CONVERSION_NOTE = /conver|\bkit\b/i;
 
 /** Returns each gas that `text` names, in order. */
 export function findGasTypes(text: string): GasType[] {
@@ -23,7 +24,7 @@ export function readGasSetting(cells: BadgeCell[]): GasType | null {
   );
   if (statedGasTypes.length > 0) return getSoleValue(statedGasTypes);
   const supplyCells = cells.filter((cell) => TEST_GAS_CODE.test(cell.value) && !isAboutGcNumber(cell));
-  return findSoleGasType(supplyCells) ?? findSoleGasType(cells);
+  return findSoleGasType(supplyCells) ?? findSoleGasType(cells.filter((cell) => !CONVERSION_NOTE.test(cell.value)));
 }
 
 /** readGasSetting for the `rawText` of a reading. */

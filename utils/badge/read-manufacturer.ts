@@ -32,15 +32,19 @@ export function readManufacturer(cells: BadgeCell[]): string | null {
   return candidates.find((name) => OWNER_BY_MANUFACTURER.get(name) === likeliestName) ?? likeliestName;
 }
 
-/** Takes a labelled name, or a company's name that is also printed on its own as a logo. */
+/** Takes a known make that is printed on its own, a company's name that is also printed so, or a labelled name. */
 function readUncommonManufacturer(cells: BadgeCell[]): string | null {
+  // normalizeManufacturer restores the capitals only of a make that it knows.
+  const knownNames = cells
+    .map(({ value }) => value.toLowerCase())
+    .filter((name) => normalizeManufacturer(name) !== name);
   const logoTexts = compact(cells.map((cell) => COMPANY_NAME.exec(cell.value)?.[1])).filter((companyName) =>
     cells.some((cell) => cell.value.toLowerCase() === companyName.toLowerCase()),
   );
   const labelledNames = findValueCells(cells, 'manufacturer').map(
     ({ value }) => COMPANY_NAME.exec(value)?.[1] ?? /^[A-Z][A-Za-z-]{2,19}$/.exec(value)?.[0],
   );
-  const [name] = compact([...logoTexts, ...labelledNames]);
+  const [name] = compact([...knownNames, ...logoTexts, ...labelledNames]);
   return name === undefined ? null : normalizeManufacturer(name);
 }
 

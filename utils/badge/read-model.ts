@@ -6,12 +6,15 @@ import { repairDigits } from './ocr-text';
 import { removeManufacturer } from './read-manufacturer';
 
 const MAX_NAME_LENGTH = 60;
+const SCORES = { rangeName: 3, label: 2.5, modelWords: 2, besideLogo: 1.5, size: 1.5, largePrint: 1.25 };
 const MIN_SCORE = 2.5;
+/** Print that exceeds the median height by this share gets the full score for large print. */
+const LARGE_PRINT_EXCESS = 0.3;
 
 const NOT_A_NAME_PATTERNS = [
   // Ratings
   /\d ?(?:m?bar|Hz|MPa|l\/min|kg|°)|\d[.,]\d+ ?kW|2[234]0 ?V|^IP ?[X\d]|^[QP] ?(?:n|m[ai])|PM[SW]|NOx|G ?(?:20|31)\b/i,
-  /input|output|pressure|supply|temp|categor|class\b|weight|rating|protection/i,
+  /input|output|pressure|supply|temp\b|temperat|categor|class\b|weight|rating|protection/i,
   // Flue types, gas categories and countries of destination
   /[BC]\d[23]x?\W{0,2}[BC]\d[23]|I ?2H|^GB\b/i,
   // Long numbers and dates
@@ -35,12 +38,12 @@ export function readModel(cells: BadgeCell[], manufacturer: string | null): stri
     const isBesideLogo = logoCell !== undefined && Math.abs(cell.rowIndex - logoCell.rowIndex) <= 1;
     const followsManufacturer = !cell.value.startsWith(name);
     return (
-      (findRangeManufacturer(name) === null ? 0 : 3) +
-      (hasOnlyModelWords(name, manufacturer) ? 2 : 0) +
-      (cell === labelledCell ? 2.5 : 0) +
-      (isBesideLogo || followsManufacturer ? 1.5 : 0) +
-      (/\d/.test(name) ? 1.5 : 0) +
-      clamp(4 * (cell.height / medianHeight - 1), 0, 1.25)
+      SCORES.rangeName * Number(findRangeManufacturer(name) !== null) +
+      SCORES.label * Number(cell === labelledCell) +
+      SCORES.modelWords * Number(hasOnlyModelWords(name, manufacturer)) +
+      SCORES.besideLogo * Number(isBesideLogo || followsManufacturer) +
+      SCORES.size * Number(/\d/.test(name)) +
+      SCORES.largePrint * clamp((cell.height / medianHeight - 1) / LARGE_PRINT_EXCESS, 0, 1)
     );
   }
 
@@ -53,12 +56,12 @@ export function readModel(cells: BadgeCell[], manufacturer: string | null): stri
   return repairName(sizeCell ? `${getName(nameCell)} ${sizeCell.value}` : getName(nameCell));
 }
 
-/** Repairs a zero inside a word, and a letter inside a size. OV stands for open vent. */
+/** Repairs a zero inside a word, and a letter inside a size. OF and OV stand for open flue and open vent. */
 function repairName(name: string): string {
   return name
     .replace(/(?<=[a-z])0(?=[a-z])/g, 'o')
     .replace(/(?<![\d.O])0(?=[a-z])|(?<=[a-z]{2})0\b/gi, 'O')
-    .replace(/(?<=\d)(?:O+(?!V)|[Il](?= ?kW))/gi, repairDigits);
+    .replace(/(?<=\d)(?:O+(?![FV])|[Il](?= ?kW))/gi, repairDigits);
 }
 
 function isPlausibleName(text: string): boolean {

@@ -86,7 +86,7 @@ function findSimilarCode(codes: string[], printedText: string): string | null {
   return code !== undefined && getMisreadShare(code) <= MAX_MISREAD_SHARE ? code : null;
 }
 
-/** A code that is also printed without a label is the serial, unless it has the length of a GC, article or EAN number. */
+/** A code that is also printed without a label is the serial, unless it is as long as a GC, article or EAN number. */
 function findCaptionedCode(cells: BadgeCell[], codes: string[]): string | null {
   const serialCodes = codes.filter((code) => !/^(?:\d{7}|\d{10}|\d{13,14})$/.test(normalizeSerialNumber(code)));
   const captions = compact(findUnclaimedCells(cells).map((cell) => parseSerial(cell.value)));

@@ -64,6 +64,7 @@ describe('manufacturer', () => {
   test.each([
     [['ldeal'], 'Ideal'],
     [['VOKÈRA'], 'Vokera'],
+    [['KESTON BOILERS'], 'Keston'],
     [['Vailant'], 'Vaillant'],
     [['ecoTEC plus 831'], 'Vaillant'],
     [['Baxi Heating UK Ltd', 'Potterton'], 'Potterton'],
@@ -82,6 +83,8 @@ describe('model', () => {
     [['415 Heat', '', '3 bar', 'GB', 'Baxi'], '415 Heat'],
     [['ecoTEC plus', '831'], 'ecoTEC plus 831'],
     [['GREENSTAR 4000 2IKW C0MBI'], 'GREENSTAR 4000 21KW COMBI'],
+    [['Greenstar 2000 GC2000iW 25 C'], 'Greenstar 2000 GC2000iW 25 C'],
+    [['Hideaway 90OF'], 'Hideaway 90OF'],
     [['Type C13 C33 C53'], null],
     [['Baxi', 'Wall hung condensing boiler'], null],
   ])('reads %j as %s', (rows, expectedModel) => {
