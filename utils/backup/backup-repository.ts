@@ -14,7 +14,7 @@ import {
   type BackupRefusal,
 } from './backup-file';
 
-export interface RestoreCounts {
+interface RestoreCounts {
   addedCount: number;
   /** Jobs whose copy on the phone was older than the backup's. */
   updatedCount: number;

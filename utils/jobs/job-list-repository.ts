@@ -7,7 +7,7 @@ import { parseJobSearchQuery } from './job-search-text';
 
 export const JOB_PAGE_SIZE = 30;
 
-export interface JobFilter {
+interface JobFilter {
   status: JobStatus | null;
   query: string;
 }

@@ -5,7 +5,7 @@ export interface Markup {
 }
 
 /** Null and false render nothing. */
-export type MarkupContent = string | Markup | null | false | MarkupContent[];
+type MarkupContent = string | Markup | null | false | MarkupContent[];
 
 function renderContent(content: MarkupContent): string {
   if (!content) return '';
@@ -14,6 +14,6 @@ function renderContent(content: MarkupContent): string {
 }
 
 /** A template tag that escapes every interpolated string, so that no user's text can become HTML. */
-export function markup(literals: TemplateStringsArray, ...contents: MarkupContent[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...contents: MarkupContent[]): Markup {
   return { html: String.raw({ raw: literals }, ...contents.map(renderContent)) };
 }

@@ -3,35 +3,35 @@ import { groupBySection, isFailed, type ChecklistEntry } from '@/utils/jobs/chec
 import { formatResultTotals, formatSafetyOutcome, RESULT_LABELS } from '@/utils/jobs/describe-job';
 import { isUnsafe, type FullJob, type SafetyOutcome } from '@/utils/jobs/job';
 import { formatCount } from '@/utils/text/format-count';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 
 function renderOutcome(outcome: SafetyOutcome): Markup {
-  return markup`<h2 class="outcome">Safety outcome: ${formatSafetyOutcome(outcome)}</h2>
-    ${isUnsafe(outcome) && markup`<h2>Do not use this boiler until it has been made safe.</h2>`}`;
+  return buildMarkup`<h2 class="outcome">Safety outcome: ${formatSafetyOutcome(outcome)}</h2>
+    ${isUnsafe(outcome) && buildMarkup`<h2>Do not use this boiler until it has been made safe.</h2>`}`;
 }
 
 function renderFailure({ text, note }: ChecklistEntry): Markup {
   // An item's text states the pass condition, so it must never stand without the word "Failed".
-  return markup`<li><strong>Failed:</strong> “${text}”<p class="typed">${note.trim()}</p></li>`;
+  return buildMarkup`<li><strong>Failed:</strong> “${text}”<p class="typed">${note.trim()}</p></li>`;
 }
 
 /** The safety outcome, the failed checks and the totals. */
 export function renderSummary({ entries, safetyOutcome }: FullJob): Markup {
   const failedEntries = entries.filter(isFailed);
 
-  return markup`<section class="summary ${failedEntries.length > 0 && 'failed'}">
+  return buildMarkup`<section class="summary ${failedEntries.length > 0 && 'failed'}">
     ${safetyOutcome && renderOutcome(safetyOutcome)}
-    ${failedEntries.length > 0 && markup`<ul>${failedEntries.map(renderFailure)}</ul>`}
+    ${failedEntries.length > 0 && buildMarkup`<ul>${failedEntries.map(renderFailure)}</ul>`}
     <p><strong>${formatCount(entries.length, 'check')}:</strong> ${formatResultTotals(entries)}</p>
   </section>`;
 }
 
 function renderReading({ label, value, flag }: Reading): Markup {
-  return markup`<p>${label} <strong>${value}</strong></p>${flag && markup`<p class="flag">▲ ${flag}</p>`}`;
+  return buildMarkup`<p>${label} <strong>${value}</strong></p>${flag && buildMarkup`<p class="flag">▲ ${flag}</p>`}`;
 }
 
 function renderEntry({ text, result, measurements, note }: ChecklistEntry): Markup {
-  return markup`<tr>
+  return buildMarkup`<tr>
     <td>${text}</td>
     <td class="${result}">${RESULT_LABELS[result]}</td>
     <td>${listReadings(measurements).map(renderReading)}<p class="typed">${note.trim()}</p></td>
@@ -40,10 +40,10 @@ function renderEntry({ text, result, measurements, note }: ChecklistEntry): Mark
 
 export function renderChecklist(entries: ChecklistEntry[]): Markup {
   const rows = groupBySection(entries).map((section) => [
-    markup`<tr class="section-title"><th colspan="3">${section.title}</th></tr>`,
+    buildMarkup`<tr class="section-title"><th colspan="3">${section.title}</th></tr>`,
     section.entries.map(renderEntry),
   ]);
-  return markup`<section><table class="checklist">
+  return buildMarkup`<section><table class="checklist">
     <thead><tr>
       <th>Check</th><th class="result-column">Result</th><th class="detail-column">Readings and notes</th>
     </tr></thead>

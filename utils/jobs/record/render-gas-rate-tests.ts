@@ -1,16 +1,16 @@
 import { formatKw, listGasRateFacts, listGasRateFlags } from '@/utils/gas-rate/describe-gas-rate';
 import type { GasRateTest } from '@/utils/gas-rate/gas-rate-test';
 import { formatDateTime } from '@/utils/text/format-date';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 
 function renderTest(test: GasRateTest): Markup {
   const flags = listGasRateFlags(test).map(({ tone, message }) =>
-    tone === 'warning' ? markup`<p class="flag">▲ ${message}</p>` : markup`<p>${message}</p>`,
+    tone === 'warning' ? buildMarkup`<p class="flag">▲ ${message}</p>` : buildMarkup`<p>${message}</p>`,
   );
   const figures = listGasRateFacts(test).map(
-    ({ label, value }) => value && markup`<div><p class="label">${label}</p><strong>${value}</strong></div>`,
+    ({ label, value }) => value && buildMarkup`<div><p class="label">${label}</p><strong>${value}</strong></div>`,
   );
-  return markup`<div class="test">
+  return buildMarkup`<div class="test">
     <p><strong class="net">${formatKw(test.netKw)}</strong> net heat input · ${formatDateTime(test.createdAt)}</p>
     ${flags}
     <div class="figures">${figures}</div>
@@ -18,5 +18,5 @@ function renderTest(test: GasRateTest): Markup {
 }
 
 export function renderGasRateTests(tests: GasRateTest[]): Markup | null {
-  return tests.length === 0 ? null : markup`<section><h2>Gas rate</h2>${tests.map(renderTest)}</section>`;
+  return tests.length === 0 ? null : buildMarkup`<section><h2>Gas rate</h2>${tests.map(renderTest)}</section>`;
 }

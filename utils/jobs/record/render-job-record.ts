@@ -6,24 +6,24 @@ import { JOB_TYPE_LABELS, listBoilerFacts } from '@/utils/jobs/describe-job';
 import { getEngineerDetails, type EngineerDetails } from '@/utils/jobs/engineer-details';
 import { getJobDate, type FullJob, type Job } from '@/utils/jobs/job';
 import { formatDate, formatDateTime } from '@/utils/text/format-date';
-import { markup, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import { renderRecordStyles } from './record-styles';
 import { renderChecklist, renderSummary } from './render-checklist';
 import { renderGasRateTests } from './render-gas-rate-tests';
 
 function renderHeader(subtitle: string, { engineerName, businessName, gasSafeNumber }: EngineerDetails): Markup {
-  return markup`<header>
+  return buildMarkup`<header>
     <div class="title"><h1>Job record</h1><p>${subtitle}</p></div>
     <div class="business">
       <strong>${businessName || engineerName}</strong>
-      ${gasSafeNumber && markup`<p>Gas Safe registration number ${gasSafeNumber}</p>`}
+      ${gasSafeNumber && buildMarkup`<p>Gas Safe registration number ${gasSafeNumber}</p>`}
     </div>
   </header>`;
 }
 
 function renderFacts(title: string, facts: { label: string; value: string | null }[]): Markup {
-  const rows = facts.map(({ label, value }) => value && markup`<tr><th>${label}</th><td>${value}</td></tr>`);
-  return markup`<div><h2>${title}</h2><table class="facts">${rows}</table></div>`;
+  const rows = facts.map(({ label, value }) => value && buildMarkup`<tr><th>${label}</th><td>${value}</td></tr>`);
+  return buildMarkup`<div><h2>${title}</h2><table class="facts">${rows}</table></div>`;
 }
 
 function renderJobAndBoiler(job: Job, { engineerName }: EngineerDetails): Markup {
@@ -35,14 +35,14 @@ function renderJobAndBoiler(job: Job, { engineerName }: EngineerDetails): Markup
     { label: 'Engineer', value: engineerName },
   ];
   const boilerFacts = listBoilerFacts(job);
-  return markup`<section class="columns">${renderFacts('Job', jobFacts)}${renderFacts('Boiler', boilerFacts)}</section>`;
+  return buildMarkup`<section class="columns">${renderFacts('Job', jobFacts)}${renderFacts('Boiler', boilerFacts)}</section>`;
 }
 
 function renderSignatures(): Markup {
   const columns = ["Engineer's signature", "Customer's signature"].map(
-    (label) => markup`<div><p class="line label">${label}</p><p class="line label">Name and date</p></div>`,
+    (label) => buildMarkup`<div><p class="line label">${label}</p><p class="line label">Name and date</p></div>`,
   );
-  return markup`<section class="signatures">
+  return buildMarkup`<section class="signatures">
     <div class="columns">${columns}</div>
     <p class="small-print label">
       This records the checks made on the date shown. The limits for its readings are in the boiler's manual.
@@ -58,7 +58,7 @@ export function renderJobRecord(job: FullJob, engineerDetails: EngineerDetails):
   const title = compact(['Job record', subtitle, job.addressLabel.trim()]).join(' · ');
   const notes = job.notes.trim();
 
-  return markup`<!DOCTYPE html>
+  return buildMarkup`<!DOCTYPE html>
     <html lang="en-GB">
       <head><meta charset="utf-8"><title>${title}</title>${renderRecordStyles(title)}</head>
       <body>
@@ -67,7 +67,7 @@ export function renderJobRecord(job: FullJob, engineerDetails: EngineerDetails):
         ${renderJobAndBoiler(job, engineer)}
         ${renderChecklist(job.entries)}
         ${renderGasRateTests(job.gasRateTests)}
-        ${notes && markup`<section><h2>Notes</h2><p class="typed">${notes}</p></section>`}
+        ${notes && buildMarkup`<section><h2>Notes</h2><p class="typed">${notes}</p></section>`}
         ${renderSignatures()}
       </body>
     </html>`.html;
