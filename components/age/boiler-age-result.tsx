@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { useFdRules } from '@/hooks/catalogue/use-catalogue';
 import { useServices } from '@/hooks/use-services';
 import { describeBoilerAge } from '@/utils/manufacture-date/describe-boiler-age';
+import type { FdRule } from '@/utils/manufacture-date/fd-rule';
 import {
   findFdRule,
   getBoilerAge,
@@ -23,17 +24,23 @@ export function BoilerAgeResult({ evidence, onAcceptFdCode }: BoilerAgeResultPro
   const fdRules = useFdRules().data;
   if (!fdRules) return null;
 
+  const serialFdCode = findFdRule(evidence, fdRules) ? getFdCodeFromSerial(evidence.serial) : null;
+  return (
+    <>
+      {serialFdCode !== null && serialFdCode !== evidence.fdCode && (
+        <Button
+          icon="calendar-search"
+          label={`Use FD code ${serialFdCode} from the serial number`}
+          onPress={() => onAcceptFdCode(serialFdCode)}
+        />
+      )}
+      {renderAge(evidence, fdRules, nowMs)}
+    </>
+  );
+}
+
+function renderAge(evidence: AgeEvidence, fdRules: FdRule[], nowMs: number): ReactElement | null {
   const fdRule = findFdRule(evidence, fdRules);
-  const offeredFdCode = fdRule && !evidence.fdCode ? getFdCodeFromSerial(evidence.serial) : null;
-  if (offeredFdCode !== null) {
-    return (
-      <Button
-        icon="calendar-search"
-        label={`Use FD code ${offeredFdCode} from the serial number`}
-        onPress={() => onAcceptFdCode(offeredFdCode)}
-      />
-    );
-  }
   const isCodeIncomplete = fdRule && evidence.fdCode && evidence.fdCode.length < fdRule.digits;
   if (isCodeIncomplete) return <Notice message={`An FD code has ${fdRule.digits} digits`} />;
 

@@ -4,18 +4,18 @@ import { BoilerDocumentsSection } from '@/components/documents/boiler-documents-
 import { openGasRate } from '@/components/gas-rate/open-gas-rate';
 import { GuidesSection } from '@/components/guides/guides-section';
 import { EarlierJobsSection } from '@/components/jobs/earlier-jobs-section';
-import { openJob } from '@/components/jobs/open-job';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { Screen } from '@/components/ui/screen';
 import { useRecordRecentBoiler } from '@/hooks/catalogue/use-recent-boilers';
-import { useStartJob } from '@/hooks/jobs/use-job-mutations';
+import { useCacheScanRecord } from '@/hooks/scan/use-scan-record';
 import { useUnitDetails } from '@/hooks/scan/use-unit-details';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import type { ScanRecord } from '@/utils/scan/scan-record';
 import { BoilerAgeSection } from './boiler-age-section';
 import { BoilerFactsCard } from './boiler-facts-card';
+import { StartJobButton } from './start-job-button';
 
 interface BoilerDetailProps {
   boilerModel: BoilerModel;
@@ -23,9 +23,14 @@ interface BoilerDetailProps {
 }
 
 export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): ReactElement {
-  const { form, fields, submitScanRecord } = useUnitDetails(boilerModel, scanRecord);
-  const startMutation = useStartJob();
+  const { form, fields, editedRecord } = useUnitDetails(boilerModel.id, scanRecord);
+  const cacheScanRecord = useCacheScanRecord();
   useRecordRecentBoiler(boilerModel.id);
+
+  function openGasRateForUnit(): void {
+    if (editedRecord) cacheScanRecord(editedRecord);
+    openGasRate({ boilerModelId: boilerModel.id, scanRecordId: editedRecord?.id });
+  }
 
   return (
     <Screen
@@ -36,22 +41,18 @@ export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): Re
             icon="meter-gas-outline"
             label="Gas Rate"
             style={layoutStyles.wrappingCell}
-            onPress={() => openGasRate({ boilerModelId: boilerModel.id, scanRecordId: submitScanRecord()?.id })}
+            onPress={openGasRateForUnit}
           />
-          <Button
-            variant="main"
-            label="Start job"
-            isBusy={startMutation.isPending}
-            style={layoutStyles.wrappingCell}
-            onPress={() =>
-              startMutation.mutate({ boilerModel, scanRecord: submitScanRecord() }, { onSuccess: openJob })
-            }
+          <StartJobButton
+            boilerModel={boilerModel}
+            scanRecord={editedRecord}
+            onSaved={() => form.reset(form.getValues())}
           />
         </View>
       }
     >
       <BoilerFactsCard boilerModel={boilerModel} />
-      <BoilerAgeSection form={form} evidence={{ ...fields, manufacturer: boilerModel.manufacturer, boilerModel }} />
+      <BoilerAgeSection form={form} fields={fields} boilerModel={boilerModel} />
       <BoilerDocumentsSection boilerModel={boilerModel} />
       <GuidesSection />
       <EarlierJobsSection serial={fields.serial} />

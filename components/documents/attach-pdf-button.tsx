@@ -28,7 +28,7 @@ export function AttachPdfButton({ boilerModel }: { boilerModel: BoilerModel }): 
               key={document.id}
               icon="file-document-outline"
               label={document.title}
-              isUnderLastTap
+
               onPress={() => {
                 setIsOpen(false);
                 attachPdf(document);

@@ -12,12 +12,7 @@ interface DownloadAllCardProps {
 export function DownloadAllCard({ group, onPress }: DownloadAllCardProps): ReactElement {
   const countAndSize = formatCountAndSize(group);
   return (
-    <LinkCard
-      isUnderLastTap
-      icon="download-multiple"
-      label={`Download all: ${group.manufacturer}, ${countAndSize}`}
-      onPress={onPress}
-    >
+    <LinkCard icon="download-multiple" label={`Download all: ${group.manufacturer}, ${countAndSize}`} onPress={onPress}>
       <AppText variant="strong">{group.manufacturer}</AppText>
       <AppText variant="caption" color="secondaryText">
         {countAndSize}

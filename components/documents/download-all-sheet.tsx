@@ -25,7 +25,7 @@ export function DownloadAllSheet({ group, onConfirm, onDismiss }: DownloadAllShe
       {!isOnline && (
         <Notice icon="cloud-off-outline" message="Offline" detail="Downloads start when you're back online." />
       )}
-      <Button variant="primary" icon="download-multiple" label="Download all" isUnderLastTap onPress={onConfirm} />
+      <Button variant="primary" icon="download-multiple" label="Download all" onPress={onConfirm} />
     </Sheet>
   );
 }

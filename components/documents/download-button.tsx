@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { useCancelDownloads, useEnqueueDownloads } from '@/hooks/documents/use-download-actions';
 import { isDownloadPending, isOutdated, type LibraryDocument } from '@/utils/documents/library-document';
 
-interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'style' | 'isUnderLastTap'> {
+interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
   document: LibraryDocument;
 }
 
@@ -13,7 +13,6 @@ function getAction(document: LibraryDocument, cancelLabel: string): Pick<ButtonP
   return { label: isOutdated(document) ? 'Update' : 'Download', icon: 'download' };
 }
 
-/** One button in every state, so that the second tap of a double tap on Download does not cancel it. */
 export function DownloadButton({ document, variant, ...buttonProps }: DownloadButtonProps): ReactElement {
   const enqueueDownloads = useEnqueueDownloads();
   const cancelDownloads = useCancelDownloads();

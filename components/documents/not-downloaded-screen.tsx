@@ -24,10 +24,7 @@ function getMessage(document: LibraryDocument, isOnline: boolean): ComponentProp
 export function NotDownloadedScreen({ document }: { document: LibraryDocument }): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <Screen
-      title="Manual"
-      footer={needsDownload(document) && <DownloadButton document={document} variant="main" isUnderLastTap />}
-    >
+    <Screen title="Manual" footer={needsDownload(document) && <DownloadButton document={document} variant="main" />}>
       <View>
         <AppText variant="heading">{document.title}</AppText>
         <AppText color="secondaryText">{formatKindAndSize(document)}</AppText>

@@ -31,7 +31,7 @@ export function PdfControls({ position, pageCount, onEnterPage, onShare }: PdfCo
           isDisabled={scale <= 1}
           onPress={() => zoomToScale(scale - SCALE_STEP)}
         />
-        <Button icon="export-variant" label="Open in…" isUnderLastTap style={layoutStyles.fill} onPress={onShare} />
+        <Button icon="export-variant" label="Open in…" style={layoutStyles.fill} onPress={onShare} />
         <IconButton
           icon="magnify-plus-outline"
           label="Zoom in"

@@ -22,7 +22,7 @@ export function CountdownOverlay({ startedAtMs, alertAtMs }: { startedAtMs: numb
         <Button
           icon="close"
           label="Cancel"
-          isUnderLastTap
+
           style={styles.cancelButton}
           onPress={() => dispatch({ type: 'CANCELLED' })}
         />

@@ -1,17 +1,36 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
 import { DecimalField } from '@/components/ui/decimal-field';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
+import type { GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
 
-export function DurationField({ error, hint }: { error: string | undefined; hint?: string }): ReactElement {
-  const { measurement } = useGasRateDraft();
+function getHint({ isTestDial, measurement }: GasRateDraft): string | undefined {
+  if (measurement.endedAtMs !== null) return 'Timed by Flueprint';
+  if (isTestDial) return 'Start the stopwatch as the pointer passes a mark, or type the time of one full turn';
+  return measurement.endReading === '' ? undefined : 'Not timed by Flueprint – check that it is right';
+}
+
+export function DurationField({ error }: { error: string | undefined }): ReactElement {
+  const draft = useGasRateDraft();
   const dispatch = useDispatchMeasurement();
+  const { durationSec, lastTimedDurationSec, endReading } = draft.measurement;
+  const typeDuration = (text: string): void => dispatch({ type: 'DURATION_TYPED', text });
+
   return (
-    <DecimalField
-      label="Duration (seconds)"
-      value={measurement.durationSec}
-      hint={measurement.endedAtMs === null ? hint : 'Timed by Flueprint'}
-      error={error}
-      onChangeText={(text) => dispatch({ type: 'DURATION_TYPED', text })}
-    />
+    <>
+      <DecimalField
+        label="Duration (seconds)"
+        value={durationSec}
+        hint={getHint(draft)}
+        error={durationSec !== '' || (endReading !== '' && !draft.isTestDial) ? error : undefined}
+        onChangeText={typeDuration}
+      />
+      {durationSec === '' && lastTimedDurationSec !== null && (
+        <Button
+          label={`Same test: use the timed ${lastTimedDurationSec} s`}
+          onPress={() => typeDuration(lastTimedDurationSec)}
+        />
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { FactGrid } from '@/components/ui/fact-grid';
@@ -6,22 +6,36 @@ import { Screen } from '@/components/ui/screen';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { useNowMs } from '@/hooks/gas-rate/use-now';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useServices } from '@/hooks/use-services';
+import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { evaluateDraft } from '@/utils/gas-rate/evaluate-draft';
 import { formatElapsed } from '@/utils/text/format-elapsed';
+import { DiscardTestButton } from './discard-test-button';
+import { EndTimeChoice } from './end-time-choice';
 import { ReadingField } from './reading-field';
 
+/** After this, a reading taken "now" would no longer be the one at the end time. */
+const MAX_READ_NOW_DELAY_MS = 5000;
+
+function getTitle(endedAtMs: number | null, nowMs: number): string {
+  if (endedAtMs === null) return 'Timer finished';
+  return nowMs - endedAtMs <= MAX_READ_NOW_DELAY_MS ? 'Take the end reading now' : 'Enter the reading you took';
+}
+
 export function EndPromptOverlay({ startedAtMs, alertAtMs }: { startedAtMs: number; alertAtMs: number }): ReactElement {
-  const { clock } = useServices();
   const draft = useGasRateDraft();
   const dispatch = useDispatchMeasurement();
+  const isOnScreen = useIsOnScreen();
   const nowMs = useNowMs();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { startReading, durationSec, endedAtMs } = draft.measurement;
+  const { startReading, endReading, durationSec, endedAtMs } = draft.measurement;
   const endReadingError = evaluateDraft(draft).errors.endReading;
   const hasEndTime = endedAtMs !== null;
-  const title = hasEndTime ? 'Take the end reading now' : 'When did you read the meter?';
+  const title = getTitle(endedAtMs, nowMs);
   useAnnouncement(title);
+
+  useEffect(() => {
+    if (!isOnScreen) dispatch({ type: 'SCREEN_LEFT' });
+  }, [dispatch, isOnScreen]);
 
   function confirmEndReading(): void {
     setIsSubmitted(true);
@@ -33,37 +47,25 @@ export function EndPromptOverlay({ startedAtMs, alertAtMs }: { startedAtMs: numb
       title={title}
       footer={hasEndTime && <Button variant="main" label="Show result" onPress={confirmEndReading} />}
     >
-      {!hasEndTime && <AppText variant="heading">The timer ended {formatElapsed(nowMs - alertAtMs)} ago</AppText>}
+      <AppText variant="strong">The timer ended {formatElapsed(nowMs - alertAtMs)} ago</AppText>
       <ReadingField
         position="end"
         autoFocus={hasEndTime}
         hint={`Started at ${startReading}`}
         error={isSubmitted ? endReadingError : undefined}
       />
-      {!hasEndTime && (
-        <Button
-          icon="bell-ring-outline"
-          label="I read it at the alert"
-          onPress={() => dispatch({ type: 'READ_AT_ALERT' })}
-        />
-      )}
-      <Button
-        icon="timer-outline"
-        label="Reading it now"
-        onPress={() => dispatch({ type: 'READING_NOW', nowMs: clock.getNowMs() })}
+      <EndTimeChoice />
+      <FactGrid
+        facts={[
+          { label: 'Since the start', value: formatElapsed(nowMs - startedAtMs) },
+          { label: 'Test duration', value: hasEndTime ? `${durationSec} s` : null },
+        ]}
       />
-      {hasEndTime && (
-        <>
-          <FactGrid
-            facts={[
-              { label: 'Test duration', value: `${durationSec} s` },
-              { label: 'Since the start', value: formatElapsed(nowMs - startedAtMs) },
-            ]}
-          />
-          <AppText color="secondaryText">Waiting for the next digit? Tap “Reading it now” as it changes.</AppText>
-        </>
-      )}
-      <Button icon="restart" label="Start again" onPress={() => dispatch({ type: 'RESTARTED' })} />
+      <DiscardTestButton
+        label="Start again"
+        shouldAsk={endReading !== ''}
+        onDiscard={() => dispatch({ type: 'CANCELLED' })}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/app-text';
-import { LinkCard } from '@/components/ui/link-card';
+import { LinkRow } from '@/components/ui/link-row';
 import { useUpdateSettings } from '@/hooks/settings/use-settings';
 import { useServices } from '@/hooks/use-services';
 
@@ -17,11 +16,11 @@ export function ExactAlarmLink(): ReactElement | null {
   };
 
   return (
-    <LinkCard icon="alarm" label="Allow exact alarms" onPress={openSetting}>
-      <AppText variant="strong">Allow exact alarms</AppText>
-      <AppText variant="caption" color="secondaryText">
-        Without this, the timer can alert late while Flueprint is in the background.
-      </AppText>
-    </LinkCard>
+    <LinkRow
+      icon="alarm"
+      label="Allow exact alarms"
+      hint="Or the timer can alert late in the background."
+      onPress={openSetting}
+    />
   );
 }

@@ -4,16 +4,19 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FactGrid } from '@/components/ui/fact-grid';
 import { Notice } from '@/components/ui/notice';
+import type { GasType } from '@/utils/catalogue/boiler-model';
 import { formatKw, listGasRateFacts, listGasRateFlags } from '@/utils/gas-rate/describe-gas-rate';
 import type { GasRateResult } from '@/utils/gas-rate/gas-rate-test';
 
 interface GasRateResultCardProps {
   result: GasRateResult;
+  /** Flags a test of another gas. */
+  boilerFuel?: GasType | null;
   /** Shown at the foot of the card. */
   children?: ReactNode;
 }
 
-export function GasRateResultCard({ result, children }: GasRateResultCardProps): ReactElement {
+export function GasRateResultCard({ result, boilerFuel, children }: GasRateResultCardProps): ReactElement {
   return (
     <Card>
       <View accessible>
@@ -22,7 +25,7 @@ export function GasRateResultCard({ result, children }: GasRateResultCardProps):
         </AppText>
         <AppText variant="result">{formatKw(result.netKw)}</AppText>
       </View>
-      {listGasRateFlags(result).map((flag) => (
+      {listGasRateFlags(result, boilerFuel).map((flag) => (
         <Notice key={flag.message} {...flag} />
       ))}
       <FactGrid facts={listGasRateFacts(result)} />

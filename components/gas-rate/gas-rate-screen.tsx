@@ -3,7 +3,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { useBoilerModel } from '@/hooks/catalogue/use-catalogue';
 import { useScanRecord } from '@/hooks/scan/use-scan-record';
-import { formatBoilerName } from '@/utils/catalogue/describe-boiler';
+import { toDraftBoiler } from '@/utils/gas-rate/draft-boiler';
 import type { GasRateSubject } from '@/utils/gas-rate/gas-rate-draft';
 import { DraftOpener } from './draft-opener';
 
@@ -21,8 +21,6 @@ export function GasRateScreen(subject: GasRateSubject): ReactElement {
       </Screen>
     );
   }
-  const boiler = modelQuery.data ?? scanRecordQuery.data;
-  return (
-    <DraftOpener context={{ subject, boilerModel: modelQuery.data, boilerName: boiler && formatBoilerName(boiler) }} />
-  );
+  const boiler = toDraftBoiler(modelQuery.data, scanRecordQuery.data);
+  return <DraftOpener key={JSON.stringify(subject)} context={{ subject, boiler }} />;
 }

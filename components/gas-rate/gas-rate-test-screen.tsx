@@ -5,7 +5,7 @@ import { useRunningTest } from '@/hooks/gas-rate/use-running-test';
 import { isTestRunning, type Measurement } from '@/utils/gas-rate/measurement';
 import { CountdownOverlay } from './countdown-overlay';
 import { EndPromptOverlay } from './end-prompt-overlay';
-import { GasRateForm } from './gas-rate-form';
+import { GasRateForm, type GasRateFormProps } from './gas-rate-form';
 import { StopwatchOverlay } from './stopwatch-overlay';
 
 function renderOverlay({ phase, startedAtMs, alertAtMs }: Measurement): ReactElement | null {
@@ -17,14 +17,14 @@ function renderOverlay({ phase, startedAtMs, alertAtMs }: Measurement): ReactEle
 }
 
 /** The form, or the overlay that takes its place while a test is timed. */
-export function GasRateTestScreen({ onNewTest }: { onNewTest: () => void }): ReactElement {
+export function GasRateTestScreen(formProps: GasRateFormProps): ReactElement {
   const { measurement } = useGasRateDraft();
   const dispatch = useDispatchMeasurement();
   useRunningTest();
 
   return (
     <>
-      {renderOverlay(measurement) ?? <GasRateForm onNewTest={onNewTest} />}
+      {renderOverlay(measurement) ?? <GasRateForm {...formProps} />}
       <DiscardGuard
         isActive={isTestRunning(measurement)}
         title="Discard the running test?"

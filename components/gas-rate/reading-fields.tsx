@@ -5,14 +5,13 @@ import { useDispatchMeasurement, useGasRateDraft, useGasRateForm } from '@/hooks
 import type { GasRateErrors } from '@/utils/gas-rate/evaluate-draft';
 import type { Measurement } from '@/utils/gas-rate/measurement';
 import type { TimerDurationSec } from '@/utils/settings/settings';
-import { DurationField } from './duration-field';
 import { ReadingField } from './reading-field';
 import { TIMER_CHOICES } from './timer-choices';
 
-export interface MeasurementFieldsProps {
+export interface VolumeFieldsProps {
   errors: GasRateErrors;
-  /** True after a tap on Start with something missing. */
-  isStartRefused: boolean;
+  /** True after a tap on the main action with something missing. */
+  isSubmitted: boolean;
 }
 
 function getStartHint({ isStartPhotographed, startedAtMs }: Measurement): string {
@@ -23,7 +22,7 @@ function getStartHint({ isStartPhotographed, startedAtMs }: Measurement): string
 }
 
 /** An empty field is not shown as an error until the engineer has reached it. */
-export function ReadingFields({ errors, isStartRefused }: MeasurementFieldsProps): ReactElement {
+export function ReadingFields({ errors, isSubmitted }: VolumeFieldsProps): ReactElement {
   const { measurement, timerDurationSec } = useGasRateDraft();
   const { setValue } = useGasRateForm();
   const dispatch = useDispatchMeasurement();
@@ -42,7 +41,7 @@ export function ReadingFields({ errors, isStartRefused }: MeasurementFieldsProps
       <ReadingField
         position="start"
         hint={getStartHint(measurement)}
-        error={hasStartReading || hasEndReading || isStartRefused ? errors.startReading : undefined}
+        error={hasStartReading || hasEndReading || isSubmitted ? errors.startReading : undefined}
       />
       <ChoiceGroup label="Timer" choices={TIMER_CHOICES} value={timerDurationSec} onChange={changeTimerDuration} />
       <ReadingField
@@ -51,7 +50,6 @@ export function ReadingFields({ errors, isStartRefused }: MeasurementFieldsProps
         error={hasEndReading || (hasStartReading && isEndVisited) ? errors.endReading : undefined}
         onBlur={() => setIsEndVisited(true)}
       />
-      <DurationField error={hasEndReading || measurement.durationSec !== '' ? errors.durationSec : undefined} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { JOB_REFUSAL_MESSAGES } from '@/components/jobs/job-refusal-messages';
@@ -9,28 +10,40 @@ import { useGasRateDraft, useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-d
 import { BLANK_DRAFT } from '@/hooks/gas-rate/use-stored-gas-rate-form';
 import { useAddGasRateTest } from '@/hooks/jobs/use-job-mutations';
 import { useScanRecord } from '@/hooks/scan/use-scan-record';
+import { useServices } from '@/hooks/use-services';
 import type { GasRateResult } from '@/utils/gas-rate/gas-rate-test';
+import { createScanRecord } from '@/utils/scan/scan-record';
 
 /** Saves to the job that opened Gas Rate, or else asks which job, and then shows that job. */
-export function SaveResultButton({ result }: { result: GasRateResult }): ReactElement {
-  const { subject } = useGasRateDraft();
+export function SaveResultButton({
+  result,
+  jobId,
+}: {
+  result: GasRateResult;
+  jobId: string | undefined;
+}): ReactElement {
+  const services = useServices();
+  const { subject, boiler } = useGasRateDraft();
   const { reset } = useGasRateForm();
   const boilerModel = useBoilerModel(subject.boilerModelId).data ?? null;
-  const scanRecord = useScanRecord(subject.scanRecordId).data ?? null;
+  // An unsaved scan is lost when the app is killed, so a boiler that the catalogue lacks falls back to the draft's copy.
+  const [draftRecord] = useState(
+    () => boiler && createScanRecord(services, pick(boiler, ['manufacturer', 'model', 'gcNumber'])),
+  );
+  const scanRecord = useScanRecord(subject.scanRecordId).data ?? (boilerModel ? null : draftRecord);
   const addMutation = useAddGasRateTest();
   const [isChoosingJob, setIsChoosingJob] = useState(false);
 
-  function showJob(jobId: string): void {
+  function showJob(savedJobId: string): void {
     reset(BLANK_DRAFT);
     showToast('success', 'Gas rate saved to the job');
-    const href = { pathname: '/jobs/[id]', params: { id: jobId } };
-    if (jobId === subject.jobId) router.dismissTo(href);
+    const href = { pathname: '/jobs/[id]', params: { id: savedJobId } };
+    if (savedJobId === jobId) router.dismissTo(href);
     else router.replace(href);
   }
 
   function saveResult(): void {
-    const { jobId } = subject;
-    if (jobId === undefined) return setIsChoosingJob(true);
+    if (jobId === undefined || jobId !== subject.jobId) return setIsChoosingJob(true);
     addMutation.mutate(
       { jobId, result },
       {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { showToast } from '@/components/ui/toast';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { useServices } from '@/hooks/use-services';
 import { evaluateDraft } from '@/utils/gas-rate/evaluate-draft';
@@ -15,6 +16,13 @@ export function StartTimingButton({ onRefused }: { onRefused: () => void }): Rea
     const nowMs = clock.getNowMs();
     const { errors } = evaluateDraft(draft);
     if (errors.startReading ?? errors.dialVolumeFt3) return onRefused();
+    const { isStartPhotographed, startedAtMs } = draft.measurement;
+    if (!isTestDial && isStartPhotographed && nowMs - (startedAtMs ?? nowMs) >= timerDurationSec * 1000) {
+      return showToast(
+        'error',
+        'The start photo is older than the timer – photograph the end reading, or retake the start',
+      );
+    }
     dispatch(isTestDial ? { type: 'STOPWATCH_STARTED', nowMs } : { type: 'TIMER_STARTED', nowMs, timerDurationSec });
   }
 

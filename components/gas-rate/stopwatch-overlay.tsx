@@ -15,10 +15,7 @@ export function StopwatchOverlay({ startedAtMs }: { startedAtMs: number }): Reac
   const stopStopwatch = (): void => dispatch({ type: 'STOPWATCH_STOPPED', nowMs: clock.getNowMs() });
 
   return (
-    <Screen
-      title="Test dial"
-      footer={<Button variant="main" icon="stop" label="Stop" isUnderLastTap onPress={stopStopwatch} />}
-    >
+    <Screen title="Test dial" footer={<Button variant="main" icon="stop" label="Stop" onPress={stopStopwatch} />}>
       <AppText variant="heading" isCentered>
         Tap Stop after one full turn of the {dialVolumeFt3} ft³ dial
       </AppText>

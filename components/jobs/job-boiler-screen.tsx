@@ -51,7 +51,7 @@ function BoilerChooser({ job }: { job: Job }): ReactElement {
             variant="primary"
             label="Use this boiler"
             isBusy={changeMutation.isPending}
-            isUnderLastTap
+
             onPress={() => changeBoiler(proposedModel)}
           />
         </Sheet>

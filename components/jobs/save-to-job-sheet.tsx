@@ -52,13 +52,13 @@ export function SaveToJobSheet({ onSaved, onDismiss, ...input }: SaveToJobSheetP
         {input.gasRateResult && (
           <Button
             label="Save and keep the job's boiler"
-            isUnderLastTap
+
             onPress={() => saveToOpenJob({ ...request, boilerModel: null, scanRecord: null })}
           />
         )}
         <Button
           label="Save and replace the job's boiler"
-          isUnderLastTap
+
           onPress={() => saveToOpenJob({ ...request, canReplaceBoiler: true })}
         />
       </Sheet>

@@ -30,7 +30,7 @@ function ShareRecordForm({ job }: { job: FullJob }): ReactElement {
           icon="share-variant"
           label={hasDetails ? 'Share record' : 'Share without details'}
           isBusy={shareMutation.isPending}
-          isUnderLastTap
+
           onPress={() => shareMutation.mutate(job, { onSuccess: goBack })}
         />
       }

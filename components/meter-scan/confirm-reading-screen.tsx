@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhotoViewer } from '@/components/camera/photo-viewer';
 import { Button } from '@/components/ui/button';
 import { DecimalField } from '@/components/ui/decimal-field';
+import { DiscardGuard } from '@/components/ui/discard-guard';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { hasDecimalPoint, placeEndDecimalPoint } from '@/utils/gas-rate/decimal-point';
+import { countDecimalPlaces, hasDecimalPoint, placeEndDecimalPoint } from '@/utils/gas-rate/decimal-point';
 import type { MeterScan } from '@/utils/gas-rate/read-meter-photo';
 import { parseDecimal } from '@/utils/text/parse-decimal';
 import { DecimalPointSheet } from './decimal-point-sheet';
@@ -16,24 +17,34 @@ interface ConfirmReadingScreenProps {
   scan: MeterScan;
   /** Given for an end reading, to place a decimal point that the photo did not show. */
   startReading: string | null;
+  /** A start photo begins a new test, which drops an end reading that is already there. */
+  isReplacingTest: boolean;
   onRetake: () => void;
   onConfirm: (reading: string) => void;
 }
 
 export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactElement {
-  const { label, scan, startReading, onRetake, onConfirm } = props;
+  const { label, scan, startReading, isReplacingTest, onRetake, onConfirm } = props;
   const scannedReading = scan.reading ?? '';
   const canInferPoint = scannedReading !== '' && !hasDecimalPoint(scannedReading) && startReading !== null;
   const inferredReading = canInferPoint ? placeEndDecimalPoint(scannedReading, startReading) : null;
   const [reading, setReading] = useState(inferredReading ?? scannedReading);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isAskingForPoint, setIsAskingForPoint] = useState(false);
+  const [confirmedReading, setConfirmedReading] = useState<string | null>(null);
   const isValid = parseDecimal(reading) !== null;
+  const mayLackDigit = hasDecimalPoint(reading) && countDecimalPlaces(reading) < countDecimalPlaces(startReading ?? '');
+
+  // onConfirm closes the screen, so it runs after the render that turns the DiscardGuard off.
+  const reportReading = useEffectEvent(onConfirm);
+  useEffect(() => {
+    if (confirmedReading !== null) reportReading(confirmedReading);
+  }, [confirmedReading]);
 
   function submitReading(): void {
     setIsSubmitted(true);
     if (!isValid) return;
-    if (hasDecimalPoint(reading) && inferredReading === null) onConfirm(reading);
+    if (hasDecimalPoint(reading) && inferredReading === null) setConfirmedReading(reading);
     else setIsAskingForPoint(true);
   }
 
@@ -59,11 +70,25 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
         error={isSubmitted && !isValid ? 'Enter the digits that the meter shows' : undefined}
         onChangeText={setReading}
       />
+      {mayLackDigit && (
+        <Notice tone="warning" message="Fewer decimal places than the start reading – check the last digit" />
+      )}
+      {isReplacingTest && <Notice tone="warning" message="This starts a new test and discards the unsaved one" />}
+      <DiscardGuard
+        isActive={confirmedReading === null && reading !== (inferredReading ?? scannedReading)}
+        title="Discard this reading?"
+        message="The photo and what you typed will be lost."
+      />
       {scan.shutterAtMs === null && (
         <Notice message="A chosen photo has no time" detail="It counts as a typed reading, so check the duration." />
       )}
       {isAskingForPoint && (
-        <DecimalPointSheet reading={reading} onChoose={onConfirm} onDismiss={() => setIsAskingForPoint(false)} />
+        <DecimalPointSheet
+          reading={reading}
+          hasSuggestion={reading === inferredReading}
+          onChoose={setConfirmedReading}
+          onDismiss={() => setIsAskingForPoint(false)}
+        />
       )}
     </Screen>
   );

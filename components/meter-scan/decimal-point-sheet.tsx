@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { DECIMAL_PLACE_COUNTS, hasDecimalPoint, placeDecimalPoint } from '@/utils/gas-rate/decimal-point';
+import { DECIMAL_PLACE_COUNTS, placeDecimalPoint } from '@/utils/gas-rate/decimal-point';
 
 interface DecimalPointSheetProps {
-  /** It has a point only where the start reading suggested one. */
   reading: string;
+  /** Whether the point in `reading` was placed by the start reading. */
+  hasSuggestion: boolean;
   onChoose: (reading: string) => void;
   onDismiss: () => void;
 }
 
-export function DecimalPointSheet({ reading, onChoose, onDismiss }: DecimalPointSheetProps): ReactElement {
-  const hasSuggestion = hasDecimalPoint(reading);
+export function DecimalPointSheet({
+  reading,
+  hasSuggestion,
+  onChoose,
+  onDismiss,
+}: DecimalPointSheetProps): ReactElement {
   const advice = hasSuggestion ? `${reading} fits the start reading.` : 'The red or boxed digits come after it.';
 
   return (

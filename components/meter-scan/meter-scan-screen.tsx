@@ -32,6 +32,7 @@ export function MeterScanScreen({ position }: { position: ReadingPosition }): Re
         label={label}
         scan={meterReader.data}
         startReading={startReading}
+        isReplacingTest={position === 'start' && shutterAtMs !== null && measurement.endReading !== ''}
         onRetake={meterReader.reset}
         onConfirm={submitReading}
       />

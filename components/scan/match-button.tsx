@@ -3,32 +3,32 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { useSaveScanRecord } from '@/hooks/scan/use-scan-record';
+import type { ReviewedScan, ScanReview } from '@/hooks/scan/use-scan-review';
 import type { ScanRecord } from '@/utils/scan/scan-record';
 import { PickListSheet } from './pick-list-sheet';
-import type { ReviewedScan, ScanActionProps } from './reviewed-scan';
 
 /** Saves the scan, then opens its boiler, or the pick list when the match is not exact. */
-export function MatchButton({ submitScan, onSaved }: ScanActionProps): ReactElement {
+export function MatchButton({ submitScan, markSaved }: Pick<ScanReview, 'submitScan' | 'markSaved'>): ReactElement {
   const saveMutation = useSaveScanRecord();
   const [inexactScan, setInexactScan] = useState<ReviewedScan | null>(null);
 
-  function saveAndOpenBoiler(scanRecord: ScanRecord): void {
-    saveMutation.mutate(scanRecord, {
-      onSuccess: () => {
-        onSaved();
-        if (scanRecord.matchedModelId === null) return;
-        setInexactScan(null);
-        router.push({
-          pathname: '/boilers/[id]',
-          params: { id: scanRecord.matchedModelId, scanRecordId: scanRecord.id },
-        });
+  function saveAndOpenBoiler(scanRecord: ScanRecord, boilerModelId: string): void {
+    saveMutation.mutate(
+      { ...scanRecord, matchedModelId: boilerModelId },
+      {
+        onSuccess: () => {
+          markSaved();
+          setInexactScan(null);
+          router.push({ pathname: '/boilers/[id]', params: { id: boilerModelId, scanRecordId: scanRecord.id } });
+        },
       },
-    });
+    );
   }
 
   function handleReviewed(scan: ReviewedScan): void {
-    if (scan.match.kind !== 'EXACT') setInexactScan(scan);
-    saveAndOpenBoiler(scan.scanRecord);
+    if (scan.match.kind === 'EXACT') return saveAndOpenBoiler(scan.scanRecord, scan.match.boilerModel.id);
+    setInexactScan(scan);
+    saveMutation.mutate(scan.scanRecord);
   }
 
   return (
@@ -42,7 +42,7 @@ export function MatchButton({ submitScan, onSaved }: ScanActionProps): ReactElem
       {inexactScan && (
         <PickListSheet
           scan={inexactScan}
-          onPick={({ id }) => saveAndOpenBoiler({ ...inexactScan.scanRecord, matchedModelId: id })}
+          onPick={({ id }) => saveAndOpenBoiler(inexactScan.scanRecord, id)}
           onDismiss={() => setInexactScan(null)}
         />
       )}

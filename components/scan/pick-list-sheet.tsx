@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { BoilerRow } from '@/components/boilers/boiler-row';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import type { ReviewedScan } from '@/hooks/scan/use-scan-review';
 import type { MatchReason } from '@/utils/catalogue/assess-candidate';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import type { ReviewedScan } from './reviewed-scan';
 
 const REASON_LABELS: Record<MatchReason, string> = {
   SAME_GC_NUMBER: 'Same GC number',
@@ -38,8 +38,13 @@ export function PickListSheet({ scan: { match, scanRecord }, onPick, onDismiss }
 
   return (
     <Sheet {...wording} onDismiss={onDismiss}>
-      {candidates.map(({ boilerModel, reason }) => (
-        <BoilerRow key={boilerModel.id} boilerModel={boilerModel} note={REASON_LABELS[reason]} onSelect={onPick} />
+      {candidates.map(({ boilerModel, reason, hasOtherFuel }) => (
+        <BoilerRow
+          key={boilerModel.id}
+          boilerModel={boilerModel}
+          note={REASON_LABELS[reason] + (hasOtherFuel ? ', but the badge is set for another gas' : '')}
+          onSelect={onPick}
+        />
       ))}
       <Button icon="magnify" label="Search" onPress={openSearch} />
     </Sheet>

@@ -3,14 +3,14 @@ import { openJob } from '@/components/jobs/open-job';
 import { SaveToJobSheet } from '@/components/jobs/save-to-job-sheet';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
-import type { ReviewedScan, ScanActionProps } from './reviewed-scan';
+import type { ReviewedScan, ScanReview } from '@/hooks/scan/use-scan-review';
 
-export function SaveScanButton({ submitScan, onSaved }: ScanActionProps): ReactElement {
+export function SaveScanButton({ submitScan, markSaved }: Pick<ScanReview, 'submitScan' | 'markSaved'>): ReactElement {
   const [scan, setScan] = useState<ReviewedScan | null>(null);
 
   function showJob(jobId: string): void {
     setScan(null);
-    onSaved();
+    markSaved();
     openJob(jobId);
   }
 

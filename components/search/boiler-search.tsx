@@ -64,6 +64,9 @@ export function BoilerSearch({
                   onPress={() => setQuery(suggestedQuery)}
                 />
               )}
+              {manufacturer !== null && fixedManufacturer === undefined && (
+                <Button label="Search all makes" onPress={() => setManufacturer(null)} />
+              )}
               {emptyAction}
             </View>
           ) : (

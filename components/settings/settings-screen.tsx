@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BackupSection } from '@/components/backup/backup-section';
 import { DeleteAllDataButton } from '@/components/backup/delete-all-data-button';
@@ -27,11 +28,15 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <EngineerDetailsSection />
       <Section title="Downloads">
-        <LinkRow icon="download-outline" label="Manage downloads" href="/downloads" />
+        <LinkRow icon="download-outline" label="Manage downloads" onPress={() => router.push('/downloads')} />
       </Section>
       <CatalogueSection />
       <BackupSection />
-      <LinkRow icon="information-outline" label="About, data sources and privacy" href="/about" />
+      <LinkRow
+        icon="information-outline"
+        label="About, data sources and privacy"
+        onPress={() => router.push('/about')}
+      />
       <DeleteAllDataButton />
     </Screen>
   );

@@ -1,14 +1,25 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText } from './app-text';
 import type { IconName } from './icon';
 import { LinkCard } from './link-card';
 
-/** A one-line link to another screen. */
-export function LinkRow({ icon, label, href }: { icon: IconName; label: string; href: Href }): ReactElement {
+interface LinkRowProps {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** A LinkCard with an icon, a title and an optional second line. */
+export function LinkRow({ hint, ...linkCardProps }: LinkRowProps): ReactElement {
   return (
-    <LinkCard icon={icon} label={label} onPress={() => router.push(href)}>
-      <AppText variant="strong">{label}</AppText>
+    <LinkCard accessibilityHint={hint} {...linkCardProps}>
+      <AppText variant="strong">{linkCardProps.label}</AppText>
+      {hint !== undefined && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
     </LinkCard>
   );
 }

@@ -4,9 +4,9 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { layoutStyles } from './layout-styles';
 import { SPACING, useAppTheme } from './theme';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
 
-interface SwitchRowProps extends Pick<TouchableProps, 'isUnderLastTap'> {
+interface SwitchRowProps {
   label: string;
   hint?: string;
   isOn: boolean;
@@ -14,7 +14,7 @@ interface SwitchRowProps extends Pick<TouchableProps, 'isUnderLastTap'> {
 }
 
 /** The whole row is the switch: the platform's own is too small for a gloved thumb. */
-export function SwitchRow({ label, hint, isOn, isUnderLastTap, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactElement {
   const { palette, controlOutline } = useAppTheme();
   const color = isOn ? 'primary' : 'secondaryText';
 
@@ -24,7 +24,7 @@ export function SwitchRow({ label, hint, isOn, isUnderLastTap, onChange }: Switc
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={hint}
-      isUnderLastTap={isUnderLastTap}
+
       style={[layoutStyles.row, styles.row, controlOutline, { backgroundColor: palette.surface }]}
       onPress={() => onChange(!isOn)}
     >

@@ -1,19 +1,23 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  StyleSheet,
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useServices } from '@/hooks/use-services';
 import { TOUCH_TARGET_SIZE } from './theme';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
 const RIPPLE_COLOR = 'rgba(128, 140, 160, 0.4)';
 
 export interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   isDisabled?: boolean;
-  /** By default the second tap of a double tap is dropped, since a gloved finger bounces. */
+  /** Accepts quick repeated taps, which otherwise count as one. */
   isRepeatable?: boolean;
-  /** For a control that appears where another was just tapped: it drops the rest of that double tap. */
-  isUnderLastTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,23 +26,16 @@ export function Touchable({
   onPress,
   isDisabled = false,
   isRepeatable = false,
-  isUnderLastTap = false,
   role = 'button',
   style,
   children,
   ...accessibilityProps
 }: TouchableProps & { children: ReactNode }): ReactElement {
   const { playTapFeedback } = useServices();
-  const lastPressMsRef = useRef(-Infinity);
+  const isSecondTap = useDoubleTapGuard(isRepeatable);
 
-  useEffect(() => {
-    if (isUnderLastTap) lastPressMsRef.current = performance.now();
-  }, [isUnderLastTap]);
-
-  function handlePress(): void {
-    const pressMs = performance.now();
-    if (!isRepeatable && pressMs - lastPressMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressMsRef.current = pressMs;
+  function handlePress(event: GestureResponderEvent): void {
+    if (isSecondTap(event)) return;
     playTapFeedback();
     onPress();
   }

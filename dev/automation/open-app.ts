@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Browser, Locator, Page } from 'playwright-core';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/use-double-tap-guard';
 
 export interface Appearance {
   viewport: { width: number; height: number };
@@ -41,17 +43,20 @@ export async function openApp(
     if (message.type() === 'error' && !message.text().includes('net::ERR_')) consoleErrors.push(message.text());
   });
 
+  let doubleTapDelay = Promise.resolve();
   return {
     page,
     consoleErrors,
-    tapControl: (name) => {
+    tapControl: async (name) => {
+      await doubleTapDelay;
       const options = { name, exact: true };
-      return page
+      await page
         .getByRole('button', options)
         .or(page.getByRole('radio', options))
         .or(page.getByRole('switch', options))
         .last()
         .click();
+      doubleTapDelay = setTimeout(DOUBLE_TAP_INTERVAL_MS);
     },
     waitForCamera: () => page.waitForFunction(() => document.querySelector('video')?.readyState === 4),
     getField: (label) => page.getByRole('textbox', { name: label, exact: true }),

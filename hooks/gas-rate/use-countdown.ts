@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useIsAppActive } from '@/hooks/use-is-app-active';
+import { useIsOnScreen } from '@/hooks/use-is-on-screen';
 import { useServices } from '@/hooks/use-services';
 import { isZeroOnTime } from '@/utils/gas-rate/reduce-measurement';
 import { useDispatchMeasurement } from './use-gas-rate-draft';
@@ -12,8 +11,7 @@ const BEEP_COUNT = 3;
 export function useCountdown(alertAtMs: number): number {
   const { timerAlerter, clock } = useServices();
   const dispatch = useDispatchMeasurement();
-  const isAppActive = useIsAppActive();
-  const isOnScreen = useIsFocused() && isAppActive;
+  const isOnScreen = useIsOnScreen();
   const remainingMs = Math.max(0, alertAtMs - useNowMs());
   const remainingSec = Math.ceil(remainingMs / 1000);
 

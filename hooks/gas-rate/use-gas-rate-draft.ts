@@ -1,5 +1,6 @@
 import { createContext, use, useCallback } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useServices } from '@/hooks/use-services';
 import type { GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
 import { reduceMeasurement, type MeasurementEvent } from '@/utils/gas-rate/reduce-measurement';
 
@@ -19,8 +20,12 @@ export function useGasRateDraft(): GasRateDraft {
 
 export function useDispatchMeasurement(): (event: MeasurementEvent) => void {
   const { getValues, setValue } = useGasRateForm();
+  const { clock } = useServices();
   return useCallback(
-    (event) => setValue('measurement', reduceMeasurement(getValues('measurement'), event)),
-    [getValues, setValue],
+    (event) => {
+      setValue('measurement', reduceMeasurement(getValues('measurement'), event));
+      setValue('measuredAtMs', clock.getNowMs());
+    },
+    [clock, getValues, setValue],
   );
 }

@@ -1,32 +1,23 @@
+import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '@/hooks/use-services';
 import type { BadgeFields } from '@/utils/badge/badge-fields';
-import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import { toBadgeFields, toBadgeFormValues, type BadgeFormValues } from '@/utils/scan/badge-form';
-import { createScanRecord, EMPTY_BADGE_READING, hasAnyField, type ScanRecord } from '@/utils/scan/scan-record';
-import { useCacheScanRecord } from './use-scan-record';
+import { createScanRecord, hasAnyField, type ScanRecord } from '@/utils/scan/scan-record';
 
 interface UnitDetails {
   form: UseFormReturn<BadgeFormValues>;
   fields: BadgeFields;
-  /** Returns the scan with the typed details, cached for the next screen; null when there is neither. */
-  submitScanRecord: () => ScanRecord | null;
+  /** The scan with the typed details, unsaved; null when there is neither. */
+  editedRecord: ScanRecord | null;
 }
 
 /** The serial number and FD code of the unit in front of the engineer: scanned, typed, or both. */
-export function useUnitDetails(boilerModel: BoilerModel, scanRecord: ScanRecord | null): UnitDetails {
+export function useUnitDetails(boilerModelId: string, scanRecord: ScanRecord | null): UnitDetails {
   const services = useServices();
-  const cacheScanRecord = useCacheScanRecord();
-  const form = useForm({ defaultValues: toBadgeFormValues(scanRecord ?? EMPTY_BADGE_READING) });
+  const [initialRecord] = useState(() => scanRecord ?? createScanRecord(services));
+  const form = useForm({ defaultValues: toBadgeFormValues(initialRecord) });
   const fields = useWatch({ control: form.control, compute: toBadgeFields });
-
-  function submitScanRecord(): ScanRecord | null {
-    if (!scanRecord && !hasAnyField(fields)) return null;
-    const editedRecord = { ...(scanRecord ?? createScanRecord(services)), ...fields, matchedModelId: boilerModel.id };
-    cacheScanRecord(editedRecord);
-    form.reset(form.getValues());
-    return editedRecord;
-  }
-
-  return { form, fields, submitScanRecord };
+  const editedRecord = { ...initialRecord, ...fields, matchedModelId: boilerModelId };
+  return { form, fields, editedRecord: scanRecord || hasAnyField(fields) ? editedRecord : null };
 }

@@ -1,4 +1,4 @@
-import { tokenize } from '@/utils/catalogue/tokenize';
+import { tokenizeText } from '@/utils/catalogue/tokenize';
 import type { SourceModel } from './catalogue-row';
 
 export interface ResolvedModels {
@@ -8,7 +8,7 @@ export interface ResolvedModels {
 }
 
 function getMakeAndModelKey({ manufacturer, model }: SourceModel): string {
-  return tokenize(`${manufacturer} ${model}`).join('');
+  return tokenizeText(`${manufacturer} ${model}`).join('');
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isEqual, memoize, uniqWith } from 'es-toolkit';
 import { findGcNumbers } from '@/utils/catalogue/gc-number';
 import { normalizeManufacturer } from '@/utils/catalogue/manufacturers';
-import { tokenize } from '@/utils/catalogue/tokenize';
+import { tokenizeText } from '@/utils/catalogue/tokenize';
 import type { ModelIndex } from './model-index';
 import type { PdfText } from './pdf-reader';
 import type { ModelLink } from './source-document';
@@ -11,7 +11,7 @@ const MANUFACTURER_WORD_COUNTS = [1, 2, 3, 4];
 type LinkDetection = { kind: 'FOUND'; links: ModelLink[] } | { kind: 'NONE'; reason: string };
 
 function getManufacturerKey(name: string): string {
-  return tokenize(normalizeManufacturer(name)).join('');
+  return tokenizeText(normalizeManufacturer(name)).join('');
 }
 
 /** Tries each short run of words as a make, so that "Worcester" and "GLOW WORM" match the catalogue's spellings. */
@@ -37,7 +37,7 @@ export function detectLinks(filePath: string, pdf: PdfText, modelIndex: ModelInd
     return { kind: 'NONE', reason: hasText ? 'no known GC number' : 'scanned: its first pages hold no text' };
   }
 
-  const words = tokenize(text);
+  const words = tokenizeText(text);
   const isNamed = memoize((manufacturer: string) => containsManufacturer(words, manufacturer));
   const links = candidateLinks.filter((link) => isNamed(link.manufacturer));
   if (links.length > 0) return { kind: 'FOUND', links };

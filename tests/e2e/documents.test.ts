@@ -14,7 +14,6 @@ test('acceptance check 9: a manual from the real server opens offline once downl
   await page.context().setOffline(false);
   await waitForText('Downloaded');
   await page.context().setOffline(true);
-  await page.waitForTimeout(500); // A sooner tap on the same card counts as a double tap.
   await tapControl(MANUAL_CARD);
 
   await waitForText('1 of 4');

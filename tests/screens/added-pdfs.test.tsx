@@ -3,7 +3,8 @@ import { Linking } from 'react-native';
 import { createPickedFile } from '@/tests/support/test-manuals';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { BOILER_ROUTE, tapControls } from './support/render-with-manuals';
+import { BOILER_ROUTE } from './support/render-with-manuals';
+import { tapControls } from './support/user-actions';
 
 async function addFile({ filePicker, fileStore }, fields) {
   filePicker.pickFile.mockResolvedValueOnce(createPickedFile(fileStore, fields));

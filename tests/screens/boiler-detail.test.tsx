@@ -46,6 +46,24 @@ test('says when a serial number holds no readable date', async () => {
   expect(screen.getByText("Can't read a date from this serial number")).toBeOnTheScreen();
 });
 
+test("flags a serial number that holds another model's product number", async () => {
+  await openBoiler({ barcodeCodes: ['7733600005'] });
+
+  await typeText('Serial number', '0000-957-000001-7733600032');
+
+  expect(screen.getByText(/another model's product number/)).toBeOnTheScreen();
+});
+
+test('Start job offers the open job that already has this boiler', async () => {
+  await openBoiler();
+  await tapControl('Start job');
+  await tapControl('Back');
+
+  await tapControl('Start job');
+
+  expect(screen.getByText('Save to which job?')).toBeOnTheScreen();
+});
+
 test('the boiler is listed on Home afterwards', async () => {
   await renderApp('/boilers/worcester-bosch-greenstar-25cdi');
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createPickedFile } from '@/tests/support/test-manuals';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { BOILER_ROUTE, renderWithManuals, setOffline, tapControls } from './support/render-with-manuals';
-import { setAppState, tapControl } from './support/user-actions';
+import { BOILER_ROUTE, renderWithManuals, setOffline } from './support/render-with-manuals';
+import { setAppState, tapControl, tapControls } from './support/user-actions';
 
 const TWO_MANUALS = [
   { id: 'Fitting', content: '%PDF-'.padEnd(1000, 'a') },
@@ -23,7 +23,7 @@ test('a double tap on Download does not cancel it', async () => {
   network.setSwitch('delay', true);
 
   await tapControl('Download: Servicing');
-  await tapControl('Cancel: Servicing');
+  await tapControl('Cancel: Servicing', 150);
 
   expect(screen.getByLabelText('Download progress')).toBeOnTheScreen();
 });

@@ -77,6 +77,23 @@ test('a boiler of unknown fuel gives no result until the gas type is chosen', as
   expect(screen.queryByText('Net heat input')).toBeNull();
 });
 
+test('finished readings that only lack a gas type are not offered a new timer', async () => {
+  await openFromBoiler({ fuel: null });
+
+  await typeReadings('100.000', '100.030');
+
+  expect(screen.queryByLabelText('Start timer')).toBeNull();
+});
+
+test('flags an LPG model that is rated as natural gas', async () => {
+  await openFromBoiler({ fuel: 'LPG' });
+  await typeReadings('100.000', '100.030');
+
+  await tapControl('Natural gas');
+
+  expect(screen.getByText('Rated as natural gas, but this model is listed for LPG')).toBeOnTheScreen();
+});
+
 test('"In tolerance" appears only after "Matches the badge"', async () => {
   await openFromBoiler({ expectedNetKw: 17.5 });
   await typeReadings('100.000', '100.030');

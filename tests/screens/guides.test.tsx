@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { tapControl } from './support/user-actions';
+import { tapControl, tapControls } from './support/user-actions';
 
 test.each(['Annual service', 'Commissioning', 'Fault finding', 'Gas rating'])(
   "the %s guide opens offline from a boiler, and defers to the manufacturer's instructions",
@@ -29,7 +29,7 @@ test('the look-up table uses the calorific value from Settings', async () => {
 test('the look-up table follows the chosen gas and meter', async () => {
   await renderApp('/guides/gas-rating');
 
-  for (const label of ['Tables', 'LPG', 'Meter and test', 'Imperial, 1 ft³ dial']) await tapControl(label);
+  await tapControls('Tables', 'LPG', 'Meter and test', 'Imperial, 1 ft³ dial');
 
   expect(screen.getByLabelText('1 ft³ turn: 100 s, m³/h: 1.02, Gross kW: 27.09, Net kW: 24.85')).toBeOnTheScreen();
 });

@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { storeCompletedJob } from '@/tests/support/job-builders';
-import { renderJob, tapAfterPause } from './support/job-actions';
+import { renderJob } from './support/job-actions';
 import { renderApp } from './support/render-app';
-import { tapControl, typeText } from './support/user-actions';
+import { tapControl, tapControls, tapElement, typeText } from './support/user-actions';
 
 test('acceptance check 10: a job started from a boiler, fully marked and completed, is read-only', async () => {
   await renderApp('/boilers/worcester-bosch-greenstar-25cdi');
-  await tapAfterPause('Start job');
-  for (const passButton of screen.getAllByLabelText('Pass')) fireEvent.press(passButton);
+  await tapControl('Start job');
+  for (const passButton of screen.getAllByLabelText('Pass')) await tapElement(passButton);
 
-  await tapAfterPause('Complete');
+  await tapControl('Complete');
 
   expect(screen.getByText('Completed – read-only')).toBeOnTheScreen();
   expect(screen.getByText('25 passed, 0 failed, 0 N/A')).toBeOnTheScreen();
@@ -19,14 +19,14 @@ test('acceptance check 10: a job started from a boiler, fully marked and complet
 test('Complete says how many items remain', async () => {
   await renderJob({ entries: { flue: { result: 'pass' } } });
 
-  await tapAfterPause('Complete');
+  await tapControl('Complete');
 
   expect(screen.getByText('24 items still to mark')).toBeOnTheScreen();
 });
 
 test('"Mark the rest N/A" completes the job and keeps its marks', async () => {
   await renderJob({ entries: { flue: { result: 'pass' } } });
-  await tapAfterPause('Complete');
+  await tapControl('Complete');
 
   await tapControl('Mark the rest N/A');
 
@@ -37,7 +37,7 @@ test('Complete stops at a measurement that is not a number', async () => {
   await renderJob({ result: 'pass' });
   await typeText('Inlet (mbar)', '19..5');
 
-  await tapAfterPause('Complete');
+  await tapControl('Complete');
 
   expect(screen.getByText("A reading isn't a number")).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test.each([
 ])('after a failed safety item, choosing %j shows %p', async (choices, expectedText) => {
   await renderJob({ result: 'pass', entries: { flue: { result: 'fail' } } });
 
-  for (const label of ['Complete', ...choices]) await tapAfterPause(label);
+  await tapControls('Complete', ...choices);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -56,17 +56,17 @@ test.each([
 test('Reopen makes the job editable', async () => {
   await renderJob({ fields: { notes: 'Left working' } }, storeCompletedJob);
 
-  await tapAfterPause('Reopen');
+  await tapControl('Reopen');
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Left working');
 });
 
 test("the first share offers the engineer's details and prints them", async () => {
   const { services } = await renderJob({ fields: { addressLabel: '12 High Street' } }, storeCompletedJob);
-  await tapAfterPause('Share record');
+  await tapControl('Share record');
   await typeText('Your name', 'Test Engineer');
 
-  await tapAfterPause('Share record');
+  await tapControl('Share record');
 
   expect(services.fileExporter.sharedFiles).toEqual([
     { fileName: 'Service 12 High Street 2026-06-15.pdf', content: expect.stringContaining('Test Engineer') },
@@ -76,9 +76,9 @@ test("the first share offers the engineer's details and prints them", async () =
 test('a failed export is shown', async () => {
   const { services } = await renderJob({}, storeCompletedJob);
   services.fileExporter.shareHtmlAsPdf = () => Promise.reject(new Error('full'));
-  await tapAfterPause('Share record');
+  await tapControl('Share record');
 
-  await tapAfterPause('Share without details');
+  await tapControl('Share without details');
 
   expect(screen.getByText(/^Couldn't make the PDF/)).toBeOnTheScreen();
 });

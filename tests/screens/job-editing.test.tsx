@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setReadOnly } from '@/tests/support/database-controls';
 import { GAS_RATE_RESULT } from '@/tests/support/job-builders';
-import { markItem, renderJob, tapAfterPause } from './support/job-actions';
+import { markItem, renderJob } from './support/job-actions';
 import { renderApp } from './support/render-app';
 import { advanceTime, tapControl, typeText } from './support/user-actions';
 
@@ -113,9 +113,10 @@ test('"Change boiler" returns to the job with the chosen model', async () => {
   await renderJob();
   await tapControl('Change boiler');
   await typeText('Search boilers', '4731192');
-  await tapAfterPause(/47-311-92/);
+  await advanceTime(500);
+  await tapControl(/47-311-92/);
 
-  await tapAfterPause('Use this boiler');
+  await tapControl('Use this boiler');
 
   expect(screen.getByText('Worcester Bosch Greenstar 25CDi')).toBeOnTheScreen();
 });
@@ -127,7 +128,7 @@ test('a job takes the result back from Gas Rate', async () => {
   await typeText('Start reading', '100.000');
   await typeText('End reading', '100.030');
 
-  await tapAfterPause('Save to job');
+  await tapControl('Save to job');
 
   expect(screen).toHavePathname(route);
   expect(screen.getByText('Latest test 17.46 kW net')).toBeOnTheScreen();

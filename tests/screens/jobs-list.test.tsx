@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { listRows } from '@/tests/support/database-controls';
 import { GAS_RATE_RESULT, storeCompletedJob, storeOpenJob } from '@/tests/support/job-builders';
 import { createTestServices } from './support/create-test-services';
-import { tapAfterPause } from './support/job-actions';
 import { renderApp } from './support/render-app';
 import { advanceTime, tapControl, typeText } from './support/user-actions';
 
@@ -85,7 +84,7 @@ describe('with an open job at 4 Mill Lane and an At Risk job at 12 High Street',
       await renderApp('/gas-rate?boilerModelId=worcester-bosch-greenstar-25cdi', services);
       await typeText('Start reading', '100.000');
       await typeText('End reading', '100.040');
-      await tapAfterPause('Save to job');
+      await tapControl('Save to job');
     });
 
     test('offers only the open job', () => {
@@ -98,7 +97,7 @@ describe('with an open job at 4 Mill Lane and an At Risk job at 12 High Street',
     ])('%p files the result under %s', async (choice, expectedBoiler) => {
       await tapControl(/^4 Mill Lane/);
 
-      await tapAfterPause(choice);
+      await tapControl(choice);
 
       expect(screen.getByText(expectedBoiler)).toBeOnTheScreen();
       expect(screen.getByText('Latest test 23.28 kW net')).toBeOnTheScreen();
@@ -106,18 +105,15 @@ describe('with an open job at 4 Mill Lane and an At Risk job at 12 High Street',
   });
 });
 
-test('a job that is twice in the stack shows the edits made in its other screen', async () => {
+test('opening a job again from its boiler leaves one screen that edits it', async () => {
   await renderApp('/boilers/worcester-bosch-greenstar-25cdi');
   await typeText('Serial number', 'AB1');
-  await tapAfterPause('Start job');
+  await tapControl('Start job');
+  await typeText('Notes', 'Fan noisy');
   await tapControl('Manuals');
   await typeText('Serial number', 'AB1');
+
   await tapControl(/^No address/);
-  await typeText('Notes', 'Fan noisy');
 
-  await tapControl('Back');
-  await tapControl('Back');
-  await tapControl('Discard');
-
-  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fan noisy');
+  expect(screen.getByLabelText('Notes', { includeHiddenElements: true })).toHaveDisplayValue('Fan noisy');
 });

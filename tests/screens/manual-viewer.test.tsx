@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
-import {
-  BOILER_ROUTE,
-  publishManuals,
-  renderWithManuals,
-  setOffline,
-  tapControls,
-} from './support/render-with-manuals';
-import { typeText } from './support/user-actions';
+import { BOILER_ROUTE, publishManuals, renderWithManuals, setOffline } from './support/render-with-manuals';
+import { advanceTime, tapControls, typeText } from './support/user-actions';
 
 const MANUAL_CARD = /^Servicing, Installation manual/;
 
@@ -111,6 +105,7 @@ test('flags the old copy of a document that has a new version', async () => {
 
 test('opens the new version when the server changed the file after the last sync', async () => {
   const services = await renderWithManuals(BOILER_ROUTE);
+  await advanceTime(1000);
   publishManuals(services, [{ id: 'Servicing', content: '%PDF-version 2', version: 2 }]);
 
   await tapControls(MANUAL_CARD);

@@ -35,6 +35,16 @@ test('the countdown runs from the shutter, not from the confirmation', async () 
   expect(screen.getByLabelText('52 seconds left')).toBeOnTheScreen();
 });
 
+test('the timer does not start from a photo that is older than the timer', async () => {
+  await photographMeter(await renderApp('/gas-rate'), 'start', '00048.104');
+  await advanceTime(75_000);
+  await tapControl('Use reading');
+
+  await tapControl('Start timer');
+
+  expect(screen.getByText(/The start photo is older than the timer/)).toBeOnTheScreen();
+});
+
 test('two photos time the test from shutter to shutter', async () => {
   const services = await renderApp('/gas-rate');
   await photographMeter(services, 'start', '00048.104');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/render-app';
-import { tapControl, typeText } from './support/user-actions';
+import { tapControl, tapControls, typeText } from './support/user-actions';
 
 async function photographBadge() {
   const services = await renderApp('/scan');
@@ -51,6 +51,19 @@ test('a pick opens that boiler', async () => {
   await tapControl(/GC 47-406-60/);
 
   expect(screen).toHavePathname('/boilers/worcester-bosch-greenstar-25i-erp');
+});
+
+test('Save to job keeps the model that was picked', async () => {
+  const { database } = await photographBadge();
+  await typeText('GC number', '47-406-60');
+  await tapControls('Match', /GC 47-406-62/, 'Back');
+
+  await tapControl('Save to job');
+  await tapControl('New job');
+
+  expect(await database.selectFrom('jobs').select('boilerModelId').execute()).toEqual([
+    { boilerModelId: 'worcester-bosch-greenstar-30i-erp' },
+  ]);
 });
 
 test('a GC number typed by hand without hyphens opens its boiler', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { advanceTime, setAppState, tapControl, typeText } from './support/user-actions';
+import { advanceTime, setAppState, tapControl, tapControls, typeText } from './support/user-actions';
 
 async function startTimer(existingServices = undefined) {
   const services = await renderApp('/gas-rate', existingServices);
@@ -93,6 +93,16 @@ test('after a late return there is no way to a result before a choice', async ()
   expect(screen.queryByLabelText('Show result')).toBeNull();
 });
 
+test('a relaunch at the empty end prompt asks when the meter was read', async () => {
+  const services = await startTimer();
+  await advanceTime(60_000);
+
+  screen.unmount();
+  await renderApp('/', services);
+
+  expect(screen.getByRole('radio', { name: 'I read it at the alert' })).not.toBeChecked();
+});
+
 test('Cancel leaves no pending notification', async () => {
   const { timerAlerter } = await startTimer();
   await advanceTime(5000);
@@ -102,11 +112,12 @@ test('Cancel leaves no pending notification', async () => {
   expect(timerAlerter.notificationAtMs).toBeNull();
 });
 
-test('an end reading typed after Cancel gives no result', async () => {
+test('readings typed after Cancel give no result without a duration', async () => {
   await startTimer();
   await advanceTime(5000);
   await tapControl('Cancel');
 
+  await typeText('Start reading', '100.000');
   await typeText('End reading', '100.030');
 
   expect(screen.queryByText('Net heat input')).toBeNull();
@@ -114,9 +125,8 @@ test('an end reading typed after Cancel gives no result', async () => {
 
 test('a double tap on Start timer does not hit Cancel', async () => {
   await startTimer();
-  await advanceTime(150);
 
-  await tapControl('Cancel');
+  await tapControl('Cancel', 150);
 
   expect(screen.getByLabelText('60 seconds left')).toBeOnTheScreen();
 });
@@ -151,7 +161,7 @@ test.each([8000, -3000])('abandons the test when the clock jumps by %d ms', asyn
 
 test('the stopwatch times one turn of the test dial', async () => {
   await renderApp('/gas-rate');
-  for (const label of ['Imperial ft³', 'Test dial', '1 ft³', 'Start stopwatch']) await tapControl(label);
+  await tapControls('Imperial ft³', 'Test dial', '1 ft³', 'Start stopwatch');
 
   await advanceTime(33_000);
   await tapControl('Stop');

@@ -11,6 +11,7 @@ import { createMigratedDatabase } from './create-migrated-database';
 export const SPECIAL_CHARACTER_TEXT = `<script>"Tŷ" O'Łąka</script> 100%_ a/b\\c 🔥`;
 
 export const GAS_RATE_RESULT = {
+  createdAt: new Date(2026, 5, 15, 10, 0).toISOString(),
   meterType: 'metric',
   startReading: '100.000',
   endReading: '100.030',

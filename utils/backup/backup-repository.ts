@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit/array';
-import type { AppDatabase } from '@/utils/database/app-database';
+import { ROWS_PER_STATEMENT, type AppDatabase } from '@/utils/database/app-database';
 import type { PickedFile } from '@/utils/files/file-picker';
 import type { FullJob } from '@/utils/jobs/job';
-import { insertFullJobs, listFullJobs, ROWS_PER_STATEMENT } from '@/utils/jobs/job-repository';
+import { insertFullJobs, listFullJobs } from '@/utils/jobs/job-repository';
 import type { Settings } from '@/utils/settings/settings';
 import {
   BACKUP_FORMAT,

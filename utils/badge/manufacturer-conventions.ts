@@ -1,6 +1,6 @@
 import { compact, groupBy, mapValues, once } from 'es-toolkit';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
-import { isNumberToken, tokenize } from '@/utils/catalogue/tokenize';
+import { isNumberToken, tokenizeText } from '@/utils/catalogue/tokenize';
 
 // What the bundled catalogue shows about how each make numbers and names its boilers. It identifies a value whose
 // label is missing or unfamiliar, also on models that the catalogue lacks. It never changes a value.
@@ -10,7 +10,7 @@ const getConventionsByManufacturer = once(() =>
     groupBy(getSeedCatalogue().boilerModels, ({ manufacturer }) => manufacturer),
     (boilerModels) => ({
       gcSeries: new Set(compact(boilerModels.map(({ gcNumber }) => gcNumber)).map(getGcSeries)),
-      nameTokens: new Set(tokenize(boilerModels.map(({ model }) => model).join(' '))),
+      nameTokens: new Set(tokenizeText(boilerModels.map(({ model }) => model).join(' '))),
     }),
   ),
 );
@@ -27,6 +27,6 @@ export function listGcSeries(manufacturer: string | null): string[] {
 /** Whether `name` has words, and the make uses every one of them in its model names. */
 export function hasOnlyModelWords(name: string, manufacturer: string | null): boolean {
   const nameTokens = getConventionsByManufacturer()[manufacturer ?? '']?.nameTokens;
-  const words = tokenize(name).filter((token) => !isNumberToken(token) && token !== 'kw');
+  const words = tokenizeText(name).filter((token) => !isNumberToken(token) && token !== 'kw');
   return words.join('').length > 1 && words.every((word) => nameTokens?.has(word));
 }

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import type { BoilerModel } from './boiler-model';
 import { FACT_WORDS, FILLER_WORDS, OPTIONAL_MARKS } from './model-name-words';
-import { isNumberToken, tokenize } from './tokenize';
+import { isNumberToken, tokenizeText } from './tokenize';
 import { expandTypeCodes, VAILLANT_TYPE_CODE } from './type-codes';
 
 /** A case is white unless its name says otherwise. */
@@ -33,10 +33,10 @@ function splitJoinedToken(token: string, vocabulary: string[]): string[] {
 
 /** Returns the tokens of both names, each split as the other splits it, without the make, filler and repeated words. */
 export function alignNameTokens(readName: string, { manufacturer, model }: BoilerModel): [string[], string[]] {
-  const makeTokens = tokenize(manufacturer);
+  const makeTokens = tokenizeText(manufacturer);
   const haveTypeCodes = VAILLANT_TYPE_CODE.test(readName) && VAILLANT_TYPE_CODE.test(model);
   const tokenizeName = (name: string): string[] =>
-    tokenize(expandTypeCodes(haveTypeCodes ? name : name.replace(VAILLANT_TYPE_CODE, ' ')));
+    tokenizeText(expandTypeCodes(haveTypeCodes ? name : name.replace(VAILLANT_TYPE_CODE, ' ')));
   const splitTokens = (tokens: string[], otherTokens: string[]): string[] => {
     const vocabulary = [...otherTokens, ...makeTokens, ...KNOWN_WORDS];
     // Two characters split only where the other name has them side by side: an ATAG iC 24 is not an i24C.

@@ -2,7 +2,8 @@ import type { BoilerModel } from './boiler-model';
 import { compareModelName, type NameComparison } from './compare-model-name';
 import type { MatchEvidence } from './match-evidence';
 import { normalizeProductCode } from './product-code';
-import { isSimilarWord, tokenize } from './tokenize';
+import { isInProductionYears } from './production-years';
+import { isSimilarWord, tokenizeText } from './tokenize';
 
 /** Why a model is in the pick list, strongest first. */
 export type MatchReason = 'SAME_GC_NUMBER' | 'SAME_PRODUCT_CODE' | 'NEAR_GC_NUMBER' | 'SIMILAR_NAME';
@@ -42,8 +43,8 @@ const OWNER_BY_MANUFACTURER = new Map([
 
 /** Accepts a make that is misspelt, typed in part or followed by more words. */
 export function isSameManufacturer(readName: string, manufacturer: string): boolean {
-  const readKey = tokenize(readName).join('');
-  const tokens = tokenize(manufacturer);
+  const readKey = tokenizeText(readName).join('');
+  const tokens = tokenizeText(manufacturer);
   return [tokens.join(''), ...tokens.slice(0, 1)].some(
     (key) => key.startsWith(readKey) || readKey.startsWith(key) || isSimilarWord(readKey, key),
   );
@@ -52,10 +53,6 @@ export function isSameManufacturer(readName: string, manufacturer: string): bool
 function isOtherManufacturer(readName: string | null, { manufacturer }: BoilerModel): boolean {
   if (readName === null || readName === OWNER_BY_MANUFACTURER.get(manufacturer)) return false;
   return !isSameManufacturer(readName, manufacturer);
-}
-
-function isOutsideProductionYears(year: number | null, { yearFrom, yearTo }: BoilerModel): boolean {
-  return year !== null && (year < (yearFrom ?? -Infinity) || year > (yearTo ?? Infinity));
 }
 
 function getReason(hasGcNumber: boolean, hasProductCode: boolean, hasNearGcNumber: boolean): MatchReason {
@@ -81,7 +78,7 @@ export function assessCandidate(boilerModel: BoilerModel, evidence: MatchEvidenc
     SCORES.name * (name?.similarity ?? 0) +
     SCORES.contradiction * Number(isContradicted) +
     SCORES.otherFuel * Number(hasOtherFuel) +
-    SCORES.wrongYear * Number(isOutsideProductionYears(evidence.buildYear, boilerModel));
+    SCORES.wrongYear * Number(evidence.buildYear !== null && !isInProductionYears(evidence.buildYear, boilerModel));
   const reason = getReason(hasGcNumber, hasProductCode, hasNearGcNumber);
   return { boilerModel, reason, hasGcNumber, hasProductCode, name, isContradicted, hasOtherFuel, score };
 }

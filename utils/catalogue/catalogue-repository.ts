@@ -1,14 +1,11 @@
 import { chunk, sortBy } from 'es-toolkit';
-import type { AppDatabase } from '@/utils/database/app-database';
+import { ROWS_PER_STATEMENT, type AppDatabase } from '@/utils/database/app-database';
 import type { BoilerModelRow, CatalogueState } from '@/utils/database/tables/catalogue-tables';
 import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
 import type { FdRule } from '@/utils/manufacture-date/fd-rule';
 import type { BoilerModel } from './boiler-model';
 import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
 import { buildSearchColumns, getManufacturerRank } from './search-columns';
-
-/** Keeps a statement under SQLite's parameter limit, and its compilation too short to drop a frame. */
-const ROWS_PER_STATEMENT = 250;
 
 interface TimestampedRow {
   id: string;

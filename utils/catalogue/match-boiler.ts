@@ -1,8 +1,8 @@
-import { compact, orderBy, uniqBy } from 'es-toolkit';
+import { compact, orderBy, pick, uniqBy } from 'es-toolkit';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
 import { findRangeManufacturer } from '@/utils/badge/boiler-ranges';
 import type { AppDatabase } from '@/utils/database/app-database';
-import { assessCandidate, isSameManufacturer, type Assessment, type MatchReason } from './assess-candidate';
+import { assessCandidate, isSameManufacturer, type Assessment } from './assess-candidate';
 import type { BoilerModel } from './boiler-model';
 import { COMMON_MANUFACTURERS } from './manufacturers';
 import { listModelsByGcNumber, listModelsByProductCode, listModelsBySimilarName } from './match-candidate-repository';
@@ -11,10 +11,7 @@ import { collectMatchEvidence, type MatchEvidence } from './match-evidence';
 const MAX_CANDIDATE_COUNT = 10;
 const MIN_NAME_SIMILARITY = 0.4;
 
-export interface MatchCandidate {
-  boilerModel: BoilerModel;
-  reason: MatchReason;
-}
+export type MatchCandidate = Pick<Assessment, 'boilerModel' | 'reason' | 'hasOtherFuel'>;
 
 export type BoilerMatch =
   | { kind: 'EXACT'; boilerModel: BoilerModel }
@@ -72,7 +69,10 @@ function selectCandidates(assessments: Assessment[]): Assessment[] {
 
 function buildPickList(assessments: Assessment[]): BoilerMatch {
   if (assessments.length === 0) return { kind: 'NONE' };
-  return { kind: 'CANDIDATES', candidates: assessments.map(({ boilerModel, reason }) => ({ boilerModel, reason })) };
+  return {
+    kind: 'CANDIDATES',
+    candidates: assessments.map((assessment) => pick(assessment, ['boilerModel', 'reason', 'hasOtherFuel'])),
+  };
 }
 
 /**

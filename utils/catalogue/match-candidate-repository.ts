@@ -5,7 +5,7 @@ import type { BoilerModel } from './boiler-model';
 import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
 import { formatProductCodeToken } from './search-columns';
 import { containsAnyText, countContainedTexts, hasAnyToken, listTrigrams, listWholeNumbers } from './search-sql';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { expandTypeCodes } from './type-codes';
 
 const MAX_SIMILAR_NAME_COUNT = 40;
@@ -46,7 +46,7 @@ export async function listModelsBySimilarName(
   name: string,
   manufacturers: string[],
 ): Promise<BoilerModel[]> {
-  const tokens = tokenize(expandTypeCodes(name));
+  const tokens = tokenizeText(expandTypeCodes(name));
   const numbers = listWholeNumbers(tokens);
   const trigrams = listTrigrams(tokens.join(''));
   const trigramCount = countContainedTexts('joined_name', trigrams);

@@ -3,7 +3,7 @@ import { parseSerialNumber } from '@/utils/manufacture-date/serial-number';
 import { parseGcNumber } from './gc-number';
 import { parseGs1Elements } from './gs1';
 import { COMMON_MANUFACTURERS, normalizeManufacturer } from './manufacturers';
-import { joinAdjacentWords, tokenize } from './tokenize';
+import { joinAdjacentWords, tokenizeText } from './tokenize';
 
 const URL_HOST = /^https?:\/\/([^/?#]*)/i;
 const WORD = /[A-Za-z\d][A-Za-z\d-]*/g;
@@ -32,7 +32,7 @@ function findSerial(text: string): string | null {
 }
 
 function findManufacturer(text: string): string | null {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const words = tokens.flatMap((token, index) => [token, ...joinAdjacentWords(tokens[index - 1], token)]);
   return words.map(normalizeManufacturer).find((name) => COMMON_MANUFACTURERS.includes(name)) ?? null;
 }

@@ -9,7 +9,7 @@ import {
   WORD_BY_ABBREVIATION,
 } from './model-name-words';
 import { formatGcToken } from './search-columns';
-import { joinAdjacentWords, tokenize } from './tokenize';
+import { joinAdjacentWords, tokenizeText } from './tokenize';
 import { expandTypeCodes, VAILLANT_TYPE_CODE } from './type-codes';
 
 /** A row matches a term through any one of these. */
@@ -28,7 +28,7 @@ const GC_LABEL = /\b(?:g\.? ?c\.?|gas council) ?(?:number|no|n)?[\s.:#-]*(?=4|$)
 const GC_PREFIX = /(?<![a-z\d])(4[147](?:[^a-z\d+]{0,3}\d){0,5})(?!\d)/i;
 
 function parseWords(text: string): SearchTerm[] {
-  return tokenize(text).map((token, index, tokens) => ({
+  return tokenizeText(text).map((token, index, tokens) => ({
     token,
     prefixes: compact([token, ...joinAdjacentWords(tokens[index - 1], token), WORD_BY_ABBREVIATION.get(token)]),
     fuel: FUEL_BY_WORD.get(token),
@@ -38,7 +38,7 @@ function parseWords(text: string): SearchTerm[] {
 
 /** `418` starts a GC number and is also a size, so each group of digits matches either way. */
 function parseGcPrefix(text: string): SearchTerm[] {
-  return tokenize(text).map((token) => ({ token, prefixes: [formatGcToken(text), token] }));
+  return tokenizeText(text).map((token) => ({ token, prefixes: [formatGcToken(text), token] }));
 }
 
 /** Returns the terms that a row must all match, in the order typed. */
@@ -56,12 +56,12 @@ export function parseSearchQuery(query: string): SearchTerm[] {
  * to being `lpg`, `combi` or the like. Returns `query` itself when there is nothing to remove, or nothing would remain.
  */
 export function simplifyQuery(query: string): string {
-  const tokens = tokenize(expandTypeCodes(query.replace(VAILLANT_TYPE_CODE, ' ')));
+  const tokens = tokenizeText(expandTypeCodes(query.replace(VAILLANT_TYPE_CODE, ' ')));
   const lastToken = tokens.at(-1) ?? '';
   const isUnfinished =
     !WORDS_OUTSIDE_NAMES.includes(lastToken) && WORDS_OUTSIDE_NAMES.some((word) => word.startsWith(lastToken));
   const simplifiedQuery = (isUnfinished ? tokens.slice(0, -1) : tokens)
     .filter((token) => !OPTIONAL_MARKS.has(token))
     .join(' ');
-  return simplifiedQuery === '' || simplifiedQuery === tokenize(query).join(' ') ? query : simplifiedQuery;
+  return simplifiedQuery === '' || simplifiedQuery === tokenizeText(query).join(' ') ? query : simplifiedQuery;
 }

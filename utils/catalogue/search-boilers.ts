@@ -5,7 +5,7 @@ import { parseSearchQuery, simplifyQuery } from './parse-search-query';
 import { findProductCodes } from './product-code';
 import { listMatchingModels, MAX_RESULT_COUNT, type MatchingModels } from './search-repository';
 import { correctSpelling, fitQueryToClosestModel } from './suggest-query';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 
 /** Both limits are well above the longest make, name and GC number together. */
 const MAX_QUERY_LENGTH = 300;
@@ -25,7 +25,7 @@ const NO_RESULTS: BoilerSearchResult = { boilerModels: [], totalCount: 0, sugges
 
 function isSearchable(query: string): boolean {
   if (query.length > MAX_QUERY_LENGTH) return false;
-  const tokenCount = tokenize(query).length;
+  const tokenCount = tokenizeText(query).length;
   return tokenCount === 0 ? query.trim() === '' : tokenCount <= MAX_TOKEN_COUNT;
 }
 

@@ -2,7 +2,7 @@ import { difference, uniq } from 'es-toolkit';
 import type { BoilerModel } from './boiler-model';
 import { COMMON_MANUFACTURERS } from './manufacturers';
 import { normalizeProductCode } from './product-code';
-import { isNumberToken, joinAdjacentWords, tokenize } from './tokenize';
+import { isNumberToken, joinAdjacentWords, tokenizeText } from './tokenize';
 
 const SORT_NUMBER_WIDTH = 6;
 
@@ -20,7 +20,7 @@ export interface SearchColumns {
 
 /** `ecoTEC` also gives eco and tec. */
 function splitAtCaseChanges(text: string): string[] {
-  return tokenize(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  return tokenizeText(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 
 /** Baxi and Vaillant join a series to a size: a 624 is a 600 of 24 kW. A Vitodens 050 is also a 50. */
@@ -44,8 +44,8 @@ export function getManufacturerRank(manufacturer: string): number {
 }
 
 export function buildSearchColumns({ manufacturer, model, gcNumber, barcodeCodes, fuel }: BoilerModel): SearchColumns {
-  const nameTokens = tokenize(model);
-  const tokens = [...tokenize(manufacturer), ...nameTokens];
+  const nameTokens = tokenizeText(model);
+  const tokens = [...tokenizeText(manufacturer), ...nameTokens];
   const otherSpellings = [
     ...splitAtCaseChanges(`${manufacturer} ${model}`),
     ...tokens.flatMap((token, index) => joinAdjacentWords(tokens[index - 1], token)),
@@ -61,6 +61,6 @@ export function buildSearchColumns({ manufacturer, model, gcNumber, barcodeCodes
       .map((token) => (isNumberToken(token) ? token.padStart(SORT_NUMBER_WIDTH, '0') : token))
       .join(' '),
     joinedName: nameTokens.join(''),
-    rangeName: tokenize(model.replace(/-(?=[a-z])/gi, ''))[0] ?? '',
+    rangeName: tokenizeText(model.replace(/-(?=[a-z])/gi, ''))[0] ?? '',
   };
 }

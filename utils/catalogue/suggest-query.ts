@@ -4,7 +4,7 @@ import type { AppDatabase } from '@/utils/database/app-database';
 import { listManufacturers } from './catalogue-repository';
 import { findGcNumbers } from './gc-number';
 import { findClosestSearchText, listRangeNames } from './search-repository';
-import { isNumberToken, isSimilarWord, tokenize } from './tokenize';
+import { isNumberToken, isSimilarWord, tokenizeText } from './tokenize';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 
@@ -30,7 +30,7 @@ function correctToken(token: string, knownWords: string[]): string | null {
 export async function correctSpelling(database: AppDatabase, query: string): Promise<string> {
   const manufacturers = await listManufacturers(database);
   const names = [...(await listRangeNames(database)), ...manufacturers.flatMap((name) => [name, ...name.split(' ')])];
-  const nameByWord = new Map(names.map((name) => [tokenize(name).join(''), name]));
+  const nameByWord = new Map(names.map((name) => [tokenizeText(name).join(''), name]));
   return query.replace(/[a-z]+/gi, (typedWord) => {
     const word = correctToken(typedWord.toLowerCase(), [...nameByWord.keys()]);
     return word === null || word === typedWord.toLowerCase() ? typedWord : (nameByWord.get(word) ?? word);
@@ -44,7 +44,7 @@ export async function correctSpelling(database: AppDatabase, query: string): Pro
  */
 export async function fitQueryToClosestModel(database: AppDatabase, query: string): Promise<string> {
   if (findGcNumbers(query).length > 0) return query;
-  const tokens = tokenize(query);
+  const tokens = tokenizeText(query);
   const modelTokens = (await findClosestSearchText(database, tokens))?.split(' ') ?? [];
   const fittedTokens = compact(tokens.map((token) => correctToken(token, modelTokens)));
   const isRecognizable = !fittedTokens.every(isNumberToken) && fittedTokens.length * 2 >= tokens.length;

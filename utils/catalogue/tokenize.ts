@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 /** Splits text into lower-case runs of letters and runs of digits, without accents: `Logic+ C30` is logic plus c 30. */
-export function tokenize(text: string): string[] {
+export function tokenizeText(text: string): string[] {
   const foldedText = text
     .replace(/[™®]/g, ' ')
     .normalize('NFKD')

@@ -5,6 +5,9 @@ import type { DocumentTables } from './tables/document-tables';
 import type { JobTables } from './tables/job-tables';
 import type { ScanTables } from './tables/scan-tables';
 
+/** Keeps a statement under SQLite's parameter limit, and its compilation too short to drop a frame. */
+export const ROWS_PER_STATEMENT = 250;
+
 /** The phone's database. A transaction has this type too, so repository functions accept either. */
 export type AppDatabase = Kysely<CatalogueTables & ScanTables & JobTables & DocumentTables>;
 

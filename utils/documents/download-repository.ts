@@ -1,9 +1,7 @@
 import { chunk } from 'es-toolkit';
-import type { AppDatabase } from '@/utils/database/app-database';
+import { ROWS_PER_STATEMENT, type AppDatabase } from '@/utils/database/app-database';
 import type { CatalogueDocument } from './catalogue-document';
 import type { DownloadFailure, LibraryDocument } from './library-document';
-
-const ROWS_PER_STATEMENT = 250;
 
 export type RemoteFile = Pick<CatalogueDocument, 'contentHash' | 'remotePath' | 'sizeBytes'>;
 

@@ -7,6 +7,10 @@ export function hasDecimalPoint(reading: string): boolean {
   return /[.,]/.test(reading);
 }
 
+export function countDecimalPlaces(reading: string): number {
+  return reading.trim().split(/[.,]/)[1]?.length ?? 0;
+}
+
 /** Returns the digits of `reading` with the point before the last `decimalPlaceCount` of them. */
 export function placeDecimalPoint(reading: string, decimalPlaceCount: number): string {
   const digits = reading.replace(/\D/g, '').padStart(decimalPlaceCount + 1, '0');
@@ -22,5 +26,10 @@ const MAX_TEST_VOLUME = 20;
 export function placeEndDecimalPoint(endDigits: string, startReading: string): string | null {
   const isJustAboveStart = (reading: string): boolean =>
     Big(reading).gte(startReading) && Big(reading).minus(startReading).lte(MAX_TEST_VOLUME);
-  return DECIMAL_PLACE_COUNTS.map((count) => placeDecimalPoint(endDigits, count)).find(isJustAboveStart) ?? null;
+  // Fewer decimal places than the start has would mean that a digit was missed.
+  return (
+    DECIMAL_PLACE_COUNTS.filter((count) => count >= countDecimalPlaces(startReading))
+      .map((count) => placeDecimalPoint(endDigits, count))
+      .find(isJustAboveStart) ?? null
+  );
 }

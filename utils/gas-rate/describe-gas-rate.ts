@@ -1,8 +1,10 @@
+import type { GasType } from '@/utils/catalogue/boiler-model';
 import { GAS_PROPERTIES } from './gas-properties';
 import type { GasRateResult, MeterType } from './gas-rate-test';
 
 export const METER_UNITS: Record<MeterType, string> = { metric: 'm³', imperial: 'ft³' };
 
+const MIN_PLAUSIBLE_KW = 1;
 const MAX_PLAUSIBLE_KW = 200;
 const TOLERANCE_PCT = 10;
 const HIGH_ADVISORY_PCT = 5;
@@ -17,10 +19,15 @@ export function formatKw(kw: number): string {
 }
 
 /** The verdicts on a result, in the wording that the screens and the job record share. */
-export function listGasRateFlags(result: GasRateResult): GasRateFlag[] {
+export function listGasRateFlags(result: GasRateResult, boilerFuel?: GasType | null): GasRateFlag[] {
   const flags: GasRateFlag[] = [];
   if (result.grossKw > MAX_PLAUSIBLE_KW) {
     flags.push({ tone: 'warning', message: 'Check the readings and the decimal point' });
+  }
+  if (result.grossKw < MIN_PLAUSIBLE_KW)
+    flags.push({ tone: 'warning', message: 'Check the readings and the meter type' });
+  if (boilerFuel && boilerFuel !== result.gasType) {
+    flags.push({ tone: 'warning', message: `Rated as ${result.gasType}, but this model is listed for ${boilerFuel}` });
   }
   if (result.deviationPct !== null) flags.push(getDeviationFlag(result.deviationPct, result.isExpectedRateConfirmed));
   return flags;

@@ -69,12 +69,13 @@ export function evaluateDraft(draft: GasRateDraft): DraftEvaluation {
   const { volume, ...readings } = measured;
   const expectedRate = expected && { kw: expected.data, isGross: draft.isExpectedGross };
   const result = {
+    createdAt: new Date(draft.measuredAtMs).toISOString(),
     meterType,
     ...readings,
     durationSec: Number(duration.data),
     gasType,
     cvMJ: Number(cv.data),
-    isExpectedRateConfirmed: expected !== null && draft.isExpectedConfirmed,
+    isExpectedRateConfirmed: expected !== null && draft.expectedSource !== 'CATALOGUE',
     ...calculateGasRate({ meterType, volume, durationSec: duration.data, gasType, cvMJ: cv.data, expectedRate }),
   };
   return { result, errors: {} };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { gasTypeSchema, type BoilerModel, type GasType } from '@/utils/catalogue/boiler-model';
+import { gasTypeSchema, type GasType } from '@/utils/catalogue/boiler-model';
 import { timerDurationSecSchema, type Settings } from '@/utils/settings/settings';
+import { draftBoilerSchema } from './draft-boiler';
 import { GAS_PROPERTIES } from './gas-properties';
 import { meterTypeSchema } from './gas-rate-test';
 import { EMPTY_MEASUREMENT, measurementSchema } from './measurement';
@@ -16,8 +17,9 @@ export type GasRateSubject = z.infer<typeof gasRateSubjectSchema>;
 /** Everything on the Gas Rate screen, as typed. It is stored on each change, so it survives the app being killed. */
 export const gasRateDraftSchema = z.object({
   subject: gasRateSubjectSchema,
-  boilerName: z.string().nullable(),
-  createdAtMs: z.number(),
+  boiler: draftBoilerSchema.nullable(),
+  /** When the measurement last changed; before that, when the draft was created. */
+  measuredAtMs: z.number().min(0).max(Date.UTC(9999, 0)),
   meterType: meterTypeSchema,
   isTestDial: z.boolean(),
   dialVolumeFt3: z.number().positive().nullable(),
@@ -28,19 +30,23 @@ export const gasRateDraftSchema = z.object({
   cvMJ: z.string(),
   isCvTyped: z.boolean(),
   expectedKw: z.string(),
+  /** CONFIRMED is the catalogue's figure after the engineer has checked it against the badge. */
+  expectedSource: z.enum(['CATALOGUE', 'CONFIRMED', 'TYPED']),
   isExpectedGross: z.boolean(),
-  isExpectedConfirmed: z.boolean(),
 });
 export type GasRateDraft = z.infer<typeof gasRateDraftSchema>;
 
-export interface GasRateContext extends Pick<GasRateDraft, 'subject' | 'boilerName'> {
-  boilerModel: Pick<BoilerModel, 'fuel' | 'expectedNetKw'> | null;
-}
+export type GasRateContext = Pick<GasRateDraft, 'subject' | 'boiler'>;
 
-export const NO_BOILER: GasRateContext = { subject: {}, boilerName: null, boilerModel: null };
+export const NO_BOILER: GasRateContext = { subject: {}, boiler: null };
 
 export function hasSubject(subject: GasRateSubject): boolean {
   return Object.values(subject).some((id) => id !== undefined);
+}
+
+/** Null when the engineer must choose. */
+export function getInitialGasType({ subject, boiler }: GasRateContext): GasType | null {
+  return hasSubject(subject) ? (boiler?.fuel ?? null) : 'natural gas';
 }
 
 export function getDefaultCv(gasType: GasType, settings: Settings): string {
@@ -48,12 +54,11 @@ export function getDefaultCv(gasType: GasType, settings: Settings): string {
 }
 
 export function createGasRateDraft(context: GasRateContext, settings: Settings, nowMs: number): GasRateDraft {
-  const { subject, boilerName, boilerModel } = context;
-  const gasType = hasSubject(subject) ? (boilerModel?.fuel ?? null) : 'natural gas';
+  const gasType = getInitialGasType(context);
+  const expectedKw = String(context.boiler?.expectedNetKw ?? '');
   return {
-    subject,
-    boilerName,
-    createdAtMs: nowMs,
+    ...context,
+    measuredAtMs: nowMs,
     meterType: 'metric',
     isTestDial: false,
     dialVolumeFt3: null,
@@ -62,9 +67,9 @@ export function createGasRateDraft(context: GasRateContext, settings: Settings, 
     gasType,
     cvMJ: gasType ? getDefaultCv(gasType, settings) : '',
     isCvTyped: false,
-    expectedKw: String(boilerModel?.expectedNetKw ?? ''),
+    expectedKw,
+    expectedSource: expectedKw === '' ? 'TYPED' : 'CATALOGUE',
     isExpectedGross: false,
-    isExpectedConfirmed: false,
   };
 }
 

@@ -6,6 +6,8 @@ export type MeterType = z.infer<typeof meterTypeSchema>;
 
 /** A gas rate with every input behind it. */
 const gasRateResultSchema = z.object({
+  /** When it was measured, which can be long before it is saved. */
+  createdAt: z.iso.datetime(),
   meterType: meterTypeSchema,
   /** Decimal text in the meter's unit. Both readings are null for a test dial. */
   startReading: z.string().nullable(),
@@ -28,6 +30,5 @@ export type GasRateResult = z.infer<typeof gasRateResultSchema>;
 export const gasRateTestSchema = gasRateResultSchema.extend({
   id: z.string().min(1),
   jobId: z.string().min(1),
-  createdAt: z.iso.datetime(),
 });
 export type GasRateTest = z.infer<typeof gasRateTestSchema>;

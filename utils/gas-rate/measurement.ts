@@ -7,6 +7,8 @@ export const measurementSchema = z.object({
   endReading: z.string(),
   /** Typed, or endedAtMs − startedAtMs. Empty while a timed test has no end, so that it has no result. */
   durationSec: z.string(),
+  /** Kept when a reading is retyped and the times are discarded, in case that only corrected a digit. */
+  lastTimedDurationSec: z.string().nullable(),
   startedAtMs: z.number().nullable(),
   /** When the countdown reaches zero. */
   alertAtMs: z.number().nullable(),
@@ -21,6 +23,7 @@ export const EMPTY_MEASUREMENT: Measurement = {
   startReading: '',
   endReading: '',
   durationSec: '',
+  lastTimedDurationSec: null,
   startedAtMs: null,
   alertAtMs: null,
   endedAtMs: null,

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { EMPTY_MEASUREMENT, type Measurement } from './measurement';
 
 export type MeasurementEvent =
@@ -7,7 +8,7 @@ export type MeasurementEvent =
   /** The countdown is on screen, and `nowMs` is at or after zero. */
   | { type: 'ZERO_SEEN'; nowMs: number }
   | { type: 'READING_NOW' | 'STOPWATCH_STARTED' | 'STOPWATCH_STOPPED'; nowMs: number }
-  | { type: 'READ_AT_ALERT' | 'END_CONFIRMED' | 'CANCELLED' | 'RESTARTED' | 'CLOCK_CHANGED' };
+  | { type: 'READ_AT_ALERT' | 'END_CONFIRMED' | 'CANCELLED' | 'SCREEN_LEFT' | 'CLOCK_CHANGED' };
 
 const MAX_ZERO_DELAY_MS = 1000;
 
@@ -20,12 +21,16 @@ export function isZeroOnTime(alertAtMs: number, seenAtMs: number): boolean {
 export function reduceMeasurement(state: Measurement, event: MeasurementEvent): Measurement {
   switch (event.type) {
     case 'START_TYPED':
-      return { ...(state.isStartPhotographed ? clearTimes(state) : state), phase: 'IDLE', startReading: event.text };
+      return { ...(state.startedAtMs === null ? state : clearTimes(state)), phase: 'IDLE', startReading: event.text };
     case 'END_TYPED':
       return { ...(state.isEndPhotographed ? setEndTime(state, null) : state), endReading: event.text };
     case 'DURATION_TYPED':
       // The start photo's shutter time is kept: a timer started later must still count from it.
-      return { ...(state.isStartPhotographed ? setEndTime(state, null) : clearTimes(state)), durationSec: event.text };
+      return {
+        ...(state.isStartPhotographed ? setEndTime(state, null) : clearTimes(state)),
+        durationSec: event.text,
+        lastTimedDurationSec: null,
+      };
 
     case 'START_PHOTOGRAPHED':
       return {
@@ -46,13 +51,22 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
     case 'TIMER_STARTED': {
       const startedAtMs = (state.isStartPhotographed ? state.startedAtMs : null) ?? event.nowMs;
       const alertAtMs = startedAtMs + event.timerDurationSec * 1000;
-      return { ...setEndTime(state, null), phase: 'COUNTDOWN', endReading: '', startedAtMs, alertAtMs };
+      return {
+        ...EMPTY_MEASUREMENT,
+        ...pick(state, ['startReading', 'isStartPhotographed']),
+        phase: 'COUNTDOWN',
+        startedAtMs,
+        alertAtMs,
+      };
     }
     case 'ZERO_SEEN': {
       if (state.phase !== 'COUNTDOWN' || state.alertAtMs === null) return state;
       const isOnTime = isZeroOnTime(state.alertAtMs, event.nowMs);
       return { ...setEndTime(state, isOnTime ? state.alertAtMs : null), phase: 'END_PROMPT' };
     }
+    case 'SCREEN_LEFT':
+      // With nothing typed yet, coming back to the prompt is a return after zero.
+      return state.phase === 'END_PROMPT' && state.endReading === '' ? setEndTime(state, null) : state;
     case 'READ_AT_ALERT':
       return setEndTime(state, state.alertAtMs);
     case 'READING_NOW':
@@ -66,22 +80,21 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
       return state.phase === 'STOPWATCH' ? { ...setEndTime(state, event.nowMs), phase: 'IDLE' } : state;
 
     case 'CANCELLED':
-      // A typed reading may still be ahead of the meter. A photographed one is worthless without its shutter time.
-      return { ...EMPTY_MEASUREMENT, startReading: state.isStartPhotographed ? '' : state.startReading };
-    case 'RESTARTED':
+      // The start reading goes too: the meter has passed it.
       return EMPTY_MEASUREMENT;
     case 'CLOCK_CHANGED':
       return { ...EMPTY_MEASUREMENT, phase: 'CLOCK_CHANGED' };
   }
 }
 
-function clearTimes({ startReading, endReading }: Measurement): Measurement {
-  return { ...EMPTY_MEASUREMENT, startReading, endReading };
+function clearTimes(state: Measurement): Measurement {
+  return { ...EMPTY_MEASUREMENT, ...pick(state, ['startReading', 'endReading', 'lastTimedDurationSec']) };
 }
 
 function setEndTime(state: Measurement, endedAtMs: number | null): Measurement {
   const { startedAtMs } = state;
   const durationSec =
     startedAtMs === null || endedAtMs === null ? '' : String(Math.round((endedAtMs - startedAtMs) / 100) / 10);
-  return { ...state, endedAtMs, durationSec, isEndPhotographed: false };
+  const lastTimedDurationSec = durationSec || state.lastTimedDurationSec;
+  return { ...state, endedAtMs, durationSec, lastTimedDurationSec, isEndPhotographed: false };
 }

@@ -1,30 +1,47 @@
-import { pick } from 'es-toolkit/object';
-import { hasMeasurement, hasSubject, type GasRateDraft, type GasRateSubject } from './gas-rate-draft';
+import { isEqual, pick } from 'es-toolkit';
+import { hasMeasurement, hasSubject, type GasRateDraft } from './gas-rate-draft';
 import { isTestRunning } from './measurement';
 
-function isSameSubject(first: GasRateSubject, second: GasRateSubject): boolean {
-  return (
-    first.boilerModelId === second.boilerModelId &&
-    first.scanRecordId === second.scanRecordId &&
-    first.jobId === second.jobId
-  );
+/** An older draft may be from the last address. */
+const MAX_RESUME_AGE_MS = 15 * 60 * 1000;
+
+const EXPECTED_RATE_FIELDS = ['expectedKw', 'expectedSource', 'isExpectedGross'] as const;
+const GAS_FIELDS = ['gasType', 'cvMJ', 'isCvTyped'] as const;
+
+function isSameBoiler(first: GasRateDraft, second: GasRateDraft): boolean {
+  const idNames = ['boilerModelId', 'scanRecordId', 'jobId'] as const;
+  return idNames.every((name) => first.subject[name] === second.subject[name]) && isEqual(first.boiler, second.boiler);
 }
 
 /**
- * Decides what becomes of the stored draft when Gas Rate opens for `subject`.
- * Readings are never dropped, or compared with another boiler's rate, without asking.
+ * Returns the draft that Gas Rate opens with, given the stored one and a new one for the route.
+ * Null means ask first: readings are never dropped, or taken for another boiler's, silently.
  */
-export function getResumeAction(storedDraft: GasRateDraft, subject: GasRateSubject): 'RESUME' | 'REPLACE' | 'ASK' {
-  const isSame = isSameSubject(storedDraft.subject, subject);
-  if (isTestRunning(storedDraft.measurement)) return 'RESUME';
-  if (hasMeasurement(storedDraft)) return isSame || !hasSubject(subject) ? 'RESUME' : 'ASK';
-  return isSame && (storedDraft.isCvTyped || storedDraft.isExpectedConfirmed) ? 'RESUME' : 'REPLACE';
+export function resumeDraft(storedDraft: GasRateDraft, newDraft: GasRateDraft): GasRateDraft | null {
+  if (isTestRunning(storedDraft.measurement)) return storedDraft;
+
+  const isRecent = Math.abs(newDraft.measuredAtMs - storedDraft.measuredAtMs) <= MAX_RESUME_AGE_MS;
+  const isSame = isSameBoiler(storedDraft, newDraft);
+  if (hasMeasurement(storedDraft)) return isRecent && (isSame || !hasSubject(newDraft.subject)) ? storedDraft : null;
+  if (!isRecent || !isSame) return newDraft;
+  return {
+    ...newDraft,
+    ...pick(storedDraft, EXPECTED_RATE_FIELDS),
+    ...(storedDraft.isCvTyped && pick(storedDraft, GAS_FIELDS)),
+  };
 }
 
-/** Gives the stored test, as it was measured, to the boiler of `newDraft`. Its expected rate is the new boiler's. */
+/** Gives the stored test to the boiler of `newDraft`, if it has one, with that boiler's gas and expected rate. */
 export function moveMeasurement(storedDraft: GasRateDraft, newDraft: GasRateDraft): GasRateDraft {
+  if (!hasSubject(newDraft.subject)) return storedDraft;
+
+  const isSameModel = storedDraft.boiler === null || isEqual(storedDraft.boiler, newDraft.boiler);
+  const isFromThisBadge = isSameModel && storedDraft.expectedSource !== 'CATALOGUE' && storedDraft.expectedKw !== '';
+  const hasOtherGas = newDraft.gasType !== null && newDraft.gasType !== storedDraft.gasType;
   return {
     ...storedDraft,
-    ...pick(newDraft, ['subject', 'boilerName', 'expectedKw', 'isExpectedGross', 'isExpectedConfirmed']),
+    ...pick(newDraft, ['subject', 'boiler']),
+    ...(!isFromThisBadge && pick(newDraft, EXPECTED_RATE_FIELDS)),
+    ...(hasOtherGas && pick(newDraft, GAS_FIELDS)),
   };
 }

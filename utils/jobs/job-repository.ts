@@ -1,12 +1,10 @@
 import { chunk } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
-import type { AppDatabase } from '@/utils/database/app-database';
+import { ROWS_PER_STATEMENT, type AppDatabase } from '@/utils/database/app-database';
 import type { ChecklistEntryRow } from '@/utils/database/tables/job-tables';
 import type { ChecklistEntry } from './checklist-entry';
 import type { FullJob, Job } from './job';
 import { parseEntryRow, parseJobRow, parseTestRow, toEntryRows, toJobRow, toTestRow } from './job-rows';
-
-export const ROWS_PER_STATEMENT = 250;
 
 export async function findJob(database: AppDatabase, jobId: string): Promise<Job | null> {
   const row = await database.selectFrom('jobs').selectAll().where('id', '=', jobId).executeTakeFirst();

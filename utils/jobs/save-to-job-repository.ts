@@ -20,8 +20,8 @@ export interface SaveToJobRequest extends JobInput {
 
 export type SaveToJobResult = JobWriteResult | { kind: 'DIFFERENT_BOILER'; job: Job };
 
-function createGasRateTest({ clock, generateId }: JobServices, jobId: string, result: GasRateResult): GasRateTest {
-  return { ...result, id: generateId(), jobId, createdAt: new Date(clock.getNowMs()).toISOString() };
+function createGasRateTest({ generateId }: JobServices, jobId: string, result: GasRateResult): GasRateTest {
+  return { ...result, id: generateId(), jobId };
 }
 
 /** Stores a new service job with the scan and result of `input`, and returns its id. */

@@ -1,8 +1,6 @@
-import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { isInProductionYears, type ProductionYears } from '@/utils/catalogue/production-years';
 import type { FdRule } from './fd-rule';
 import { getAgeInMonths, type ManufactureMonth } from './manufacture-month';
-
-export type ProductionYears = Pick<BoilerModel, 'yearFrom' | 'yearTo'>;
 
 export interface FdDate extends ManufactureMonth {
   basis: 'MONTH_DIGITS' | 'FACTORY_CODE_TABLE';
@@ -17,8 +15,6 @@ interface FdCodeParts {
   monthCode: number;
 }
 
-const ANY_YEAR: ProductionYears = { yearFrom: null, yearTo: null };
-
 export function decodeFdCode(
   code: string,
   rule: FdRule,
@@ -31,19 +27,19 @@ export function decodeFdCode(
     monthCode: Number(rule.monthDigits.map((index) => code[index]).join('')),
   };
 
-  const dates = listDates(parts, rule, productionYears ?? ANY_YEAR, nowMs);
+  const dates = listDates(parts, rule, productionYears, nowMs);
   if (dates.length > 0) return { kind: 'DECODED', dates, isOutsideProductionYears: false };
 
-  const datesInAnyYear = listDates(parts, rule, ANY_YEAR, nowMs);
+  const datesInAnyYear = listDates(parts, rule, null, nowMs);
   if (datesInAnyYear.length > 0) return { kind: 'DECODED', dates: datesInAnyYear, isOutsideProductionYears: true };
   return { kind: 'INVALID_CODE' };
 }
 
-function listDates(parts: FdCodeParts, rule: FdRule, years: ProductionYears, nowMs: number): FdDate[] {
+function listDates(parts: FdCodeParts, rule: FdRule, years: ProductionYears | null, nowMs: number): FdDate[] {
   const isPossible = (date: FdDate): boolean =>
-    getAgeInMonths(date, nowMs) >= 0 && date.year >= (years.yearFrom ?? 0) && date.year <= (years.yearTo ?? Infinity);
+    getAgeInMonths(date, nowMs) >= 0 && isInProductionYears(date.year, years);
 
-  const latestYear = Math.min(new Date(nowMs).getFullYear(), years.yearTo ?? Infinity);
+  const latestYear = Math.min(new Date(nowMs).getFullYear(), years?.yearTo ?? Infinity);
   const digitsDate = listMonthDigitDates(parts, latestYear).find(isPossible);
   const tableDate = listTableDates(parts, rule).findLast(isPossible);
   const isSameDate = digitsDate?.year === tableDate?.year && digitsDate?.month === tableDate?.month;

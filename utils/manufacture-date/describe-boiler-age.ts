@@ -16,13 +16,14 @@ export function describeBoilerAge(
   { dates, isOutsideProductionYears }: DecodedAge,
   nowMs: number,
 ): BoilerAgeDescription {
+  const evidenceName = dates[0]?.basis === 'SERIAL_NUMBER' ? 'serial number' : 'code';
   return {
     dates: dates.map((date) => ({
       madeIn: formatManufactureMonth(date) + (date.basis === 'SERIAL_NUMBER' ? ` (week ${date.week})` : ''),
       age: formatAge(date, nowMs),
     })),
     note: getNote(dates),
-    warning: isOutsideProductionYears ? "Outside this model's production years – check the code" : null,
+    warning: isOutsideProductionYears ? `Outside this model's production years – check the ${evidenceName}` : null,
   };
 }
 

@@ -1,5 +1,6 @@
 import { normalizeManufacturer } from '@/utils/catalogue/manufacturers';
-import { decodeFdCode, type FdDate, type ProductionYears } from './decode-fd-code';
+import { isInProductionYears, type ProductionYears } from '@/utils/catalogue/production-years';
+import { decodeFdCode, type FdDate } from './decode-fd-code';
 import { decodeSerialDate, type SerialDate } from './decode-serial-date';
 import type { FdRule } from './fd-rule';
 import { parseSerialNumber } from './serial-number';
@@ -41,5 +42,10 @@ export function getBoilerAge(evidence: AgeEvidence, fdRules: FdRule[], nowMs: nu
   // The code inside a Worcester serial number is only offered: the engineer accepts it as the FD code.
   if (!serial || (fdRule && getFdCodeFromSerial(serial))) return { kind: 'NO_EVIDENCE' };
   const date = decodeSerialDate(serial, normalizeManufacturer(evidence.manufacturer ?? ''), nowMs);
-  return date ? { kind: 'DECODED', dates: [date], isOutsideProductionYears: false } : { kind: 'UNREADABLE_SERIAL' };
+  if (!date) return { kind: 'UNREADABLE_SERIAL' };
+  return {
+    kind: 'DECODED',
+    dates: [date],
+    isOutsideProductionYears: !isInProductionYears(date.year, evidence.boilerModel),
+  };
 }

@@ -28,6 +28,14 @@ export function parseSerialNumber(serial: string): SerialNumberParts | null {
   return null;
 }
 
+/** True when `serial` holds a product number, and a model's known `productCodes` lack it. */
+export function isOtherProductSerial(serial: string, productCodes: string[]): boolean {
+  const parts = parseSerialNumber(serial);
+  return (
+    parts !== null && 'productCode' in parts && productCodes.length > 0 && !productCodes.includes(parts.productCode)
+  );
+}
+
 function parseYearAndWeek(digits: string): { year: number; week: number } {
   return { year: 2000 + Number(digits.slice(0, 2)), week: Number(digits.slice(2)) };
 }

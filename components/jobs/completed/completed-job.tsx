@@ -39,7 +39,7 @@ export function CompletedJob({ job }: { job: FullJob }): ReactElement {
       {gasRateTests.length > 0 && (
         <Section title="Gas rate tests">
           {gasRateTests.map((test) => (
-            <GasRateResultCard key={test.id} result={test} />
+            <GasRateResultCard key={test.id} result={test} boilerFuel={job.boiler?.fuel} />
           ))}
         </Section>
       )}

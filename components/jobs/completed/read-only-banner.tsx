@@ -18,7 +18,7 @@ export function ReadOnlyBanner({ jobId }: { jobId: string }): ReactElement {
           Completed – read-only
         </AppText>
       </View>
-      <Button label="Reopen" style={styles.cell} isBusy={isPending} isUnderLastTap onPress={() => reopenJob()} />
+      <Button label="Reopen" style={styles.cell} isBusy={isPending} onPress={() => reopenJob()} />
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function ShareRecordButton({ job }: { job: FullJob }): ReactElement {
       icon="share-variant"
       label="Share record"
       isBusy={shareMutation.isPending}
-      isUnderLastTap
+
       onPress={shareRecord}
     />
   );

@@ -44,7 +44,7 @@ export function CompleteJobButton({ jobId, form, onShowItem }: CompleteJobButton
         icon="check-bold"
         label="Complete"
         isBusy={isPending}
-        isUnderLastTap
+
         onPress={() => void completeJob(null)}
       />
       {result?.kind === 'INVALID_MEASUREMENT' && (

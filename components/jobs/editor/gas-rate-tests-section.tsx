@@ -18,7 +18,7 @@ export function GasRateTestsSection({ job }: { job: FullJob }): ReactElement {
   return (
     <Section title="Gas rate tests">
       {job.gasRateTests.map((test) => (
-        <GasRateResultCard key={test.id} result={test}>
+        <GasRateResultCard key={test.id} result={test} boilerFuel={job.boiler?.fuel}>
           <Button
             variant="destructive"
             icon="delete-outline"

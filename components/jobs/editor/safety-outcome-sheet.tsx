@@ -40,7 +40,7 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           <Button
             key={action}
             label={SAFETY_ACTION_LABELS[action]}
-            isUnderLastTap
+
             onPress={() => onSubmit({ classification: unsafeClassification, action })}
           />
         ))}
@@ -58,7 +58,7 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           key={classification}
           icon="shield-check-outline"
           label={CLASSIFICATION_LABELS[classification]}
-          isUnderLastTap
+
           onPress={() => onSubmit({ classification, action: null })}
         />
       ))}
@@ -68,7 +68,7 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           variant="destructive"
           icon="alert-octagon"
           label={CLASSIFICATION_LABELS[classification]}
-          isUnderLastTap
+
           onPress={() => setUnsafeClassification(classification)}
         />
       ))}

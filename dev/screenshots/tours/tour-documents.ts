@@ -1,18 +1,10 @@
 import type { Route } from 'playwright-core';
-import type { AppDriver } from '@/dev/automation/open-app';
 import type { Tour } from '@/dev/screenshots/tour';
 
 const MANUAL_CARD = /^Sample manual .*, Installation manual/;
 const DOCUMENT_URL_PATTERN = '**/documents/*/file';
-/** Longer than a double tap, whose second tap the app drops. */
-const TAP_INTERVAL_MS = 500;
 /** Chromium's PDF viewer does not report when it has drawn a page. */
 const PDF_RENDER_DELAY_MS = 2000;
-
-async function tapAfterPause({ page, tapControl }: AppDriver, name: string | RegExp): Promise<void> {
-  await page.waitForTimeout(TAP_INTERVAL_MS);
-  await tapControl(name);
-}
 
 const tourAddedPdf: Tour = async ({ page, tapControl, waitForText }, captureState) => {
   await page.route('**/catalogue?*', (route) => route.abort());
@@ -60,7 +52,7 @@ const tourDownload: Tour = async (app, captureState) => {
   await waitForText('Download failed');
   await tapControl('Back');
   await captureState('download-failed');
-  await tapAfterPause(app, MANUAL_CARD);
+  await app.tapControl(MANUAL_CARD);
 };
 
 const tourViewer: Tour = async ({ page, tapControl, getField, waitForText }, captureState) => {
@@ -77,17 +69,17 @@ const tourViewer: Tour = async ({ page, tapControl, getField, waitForText }, cap
 };
 
 const tourDownloadsScreen: Tour = async (app, captureState) => {
-  for (const name of ['Back', 'Back', 'Downloads']) await tapAfterPause(app, name);
+  for (const name of ['Back', 'Back', 'Downloads']) await app.tapControl(name);
   await app.waitForText('Storage used');
   await captureState('downloads');
 
   await app.tapControl(/^Delete: Sample manual/);
   await captureState('delete');
-  await tapAfterPause(app, 'Delete manual');
+  await app.tapControl('Delete manual');
 
   await app.tapControl('Download all…');
   await captureState('choose-make');
-  await tapAfterPause(app, /^Download all: Worcester Bosch/);
+  await app.tapControl(/^Download all: Worcester Bosch/);
   await captureState('download-all');
 };
 

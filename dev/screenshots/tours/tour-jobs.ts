@@ -56,10 +56,8 @@ export const tourJobs: Tour = async ({ page, tapControl, getField, waitForText }
   await tapControl('Mark the rest N/A');
   await waitForText('At Risk');
   await captureState('outcome');
-  await page.waitForTimeout(500);
   await tapControl('At Risk');
   await captureState('action');
-  await page.waitForTimeout(500);
   await tapControl('Turned off');
   await waitForText('Completed – read-only');
   await captureState('completed');

@@ -17,7 +17,6 @@ export const tourSaveToJob: Tour = async ({ page, tapControl, getField, waitForT
   await tapControl(/^4 Mill Lane/);
   await waitForText('That job has a different boiler');
   await captureState('different-boiler');
-  await page.waitForTimeout(500);
   await tapControl("Save and replace the job's boiler");
   await page.getByText('Gas rate tests').evaluate((element) => element.scrollIntoView());
   await captureState('saved-test');

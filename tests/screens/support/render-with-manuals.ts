@@ -3,7 +3,7 @@ import { buildCatalogueChanges } from '@/tests/support/build-catalogue-changes';
 import { publishManual } from '@/tests/support/test-manuals';
 import { createTestServices } from './create-test-services';
 import { renderApp } from './render-app';
-import { advanceTime, settleApp, tapControl } from './user-actions';
+import { settleApp } from './user-actions';
 
 const BOILER_MODEL_ID = 'worcester-bosch-greenstar-25cdi';
 export const BOILER_ROUTE = `/boilers/${BOILER_MODEL_ID}`;
@@ -26,12 +26,4 @@ export async function renderWithManuals(route, manuals = [{ id: 'Servicing' }]) 
 export async function setOffline({ network }, isOffline) {
   await act(async () => network.setSwitch('offline', isOffline));
   await settleApp();
-}
-
-/** Taps each control in turn, slowly enough that none is taken for a double tap. */
-export async function tapControls(...labels) {
-  for (const label of labels) {
-    await advanceTime(500);
-    await tapControl(label);
-  }
 }

@@ -17,10 +17,24 @@ export async function advanceTime(durationMs) {
   await settleApp();
 }
 
-/** Taps a button, a choice or a switch. Of several with this label, the last is the topmost. */
-export async function tapControl(label) {
+let tapTimeMs = 0;
+
+/**
+ * Taps a button, a choice or a switch. Of several with this label, the last is the topmost.
+ * Every tap is on one spot, `delayMs` after the last by its own timestamp; the clock does not move.
+ */
+export async function tapControl(label, delayMs = 1000) {
   const controls = screen.getAllByLabelText(label).filter(({ props }) => /^(button|radio|switch)$/.test(props.role));
-  fireEvent.press(controls.at(-1));
+  await tapElement(controls.at(-1), delayMs);
+}
+
+export async function tapControls(...labels) {
+  for (const label of labels) await tapControl(label);
+}
+
+export async function tapElement(element, delayMs = 1000) {
+  tapTimeMs += delayMs;
+  fireEvent.press(element, { nativeEvent: { timestamp: tapTimeMs, pageX: 0, pageY: 0 } });
   await settleApp();
 }
 

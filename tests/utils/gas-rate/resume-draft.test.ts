@@ -1,25 +1,65 @@
 import { buildGasRateDraft } from '@/tests/support/build-gas-rate-draft';
-import { getResumeAction } from '@/utils/gas-rate/resume-draft';
+import { moveMeasurement, resumeDraft } from '@/utils/gas-rate/resume-draft';
 
-const FIRST_BOILER = { boilerModelId: 'first' };
+const READING = { startReading: '48.104' };
+const FIRST_BOILER = { subject: { boilerModelId: 'first' }, boiler: { model: 'Combi 24' } };
+const SECOND_BOILER = { subject: { boilerModelId: 'second' }, boiler: { model: 'Combi 30' } };
+const TYPED_RATE = { expectedKw: '25.5', expectedSource: 'TYPED' };
+const HOUR_LATER = { measuredAtMs: 3_600_000 };
 
-test.each([
-  ['the same boiler', 'RESUME', FIRST_BOILER],
-  ['Home', 'RESUME', {}],
-  ['another boiler', 'ASK', { boilerModelId: 'second' }],
-  ['another scan of the same model', 'ASK', { boilerModelId: 'first', scanRecordId: 'scan' }],
-])('with stored readings, opening from %s gives %s', (_origin, expectedAction, subject) => {
-  const draft = buildGasRateDraft({ startReading: '48.104' }, { subject: FIRST_BOILER });
+describe('resumeDraft with stored readings', () => {
+  const storedDraft = buildGasRateDraft(READING, FIRST_BOILER);
 
-  expect(getResumeAction(draft, subject)).toBe(expectedAction);
+  test.each([
+    ['for the same boiler', FIRST_BOILER],
+    ['from Home', {}],
+  ])('resumes when opened %s', (_situation, opening) => {
+    expect(resumeDraft(storedDraft, buildGasRateDraft({}, opening))).toBe(storedDraft);
+  });
+
+  test.each([
+    ['for another boiler', SECOND_BOILER],
+    [
+      'for another scan of the same model',
+      { ...FIRST_BOILER, subject: { boilerModelId: 'first', scanRecordId: 'scan' } },
+    ],
+    ["after the boiler's name was edited", { ...FIRST_BOILER, boiler: { model: 'Combi 40' } }],
+    ['for the same model an hour later', { ...FIRST_BOILER, ...HOUR_LATER }],
+  ])('asks when opened %s', (_situation, opening) => {
+    expect(resumeDraft(storedDraft, buildGasRateDraft({}, opening))).toBeNull();
+  });
 });
 
-test('replaces a draft in which nothing was typed', () => {
-  expect(getResumeAction(buildGasRateDraft({}, { gasType: 'LPG' }), {})).toBe('REPLACE');
+describe('resumeDraft with no stored readings', () => {
+  test('keeps a typed expected rate', () => {
+    expect(resumeDraft(buildGasRateDraft({}, TYPED_RATE), buildGasRateDraft()).expectedKw).toBe('25.5');
+  });
+
+  test('takes the current default calorific value', () => {
+    expect(resumeDraft(buildGasRateDraft({}, TYPED_RATE), buildGasRateDraft({}, { cvMJ: '40' })).cvMJ).toBe('40');
+  });
+
+  test('drops an expected rate that is an hour old', () => {
+    expect(resumeDraft(buildGasRateDraft({}, TYPED_RATE), buildGasRateDraft({}, HOUR_LATER)).expectedKw).toBe('');
+  });
 });
 
-test('keeps a typed expected rate for the same boiler', () => {
-  const draft = buildGasRateDraft({}, { subject: FIRST_BOILER, expectedKw: '30', isExpectedConfirmed: true });
+describe('moveMeasurement', () => {
+  const storedDraft = buildGasRateDraft(READING, { ...FIRST_BOILER, ...TYPED_RATE });
 
-  expect(getResumeAction(draft, FIRST_BOILER)).toBe('RESUME');
+  test("keeps the badge's figure for a job on the same boiler", () => {
+    const jobDraft = buildGasRateDraft({}, { ...FIRST_BOILER, subject: { jobId: 'job' } });
+
+    expect(moveMeasurement(storedDraft, jobDraft).expectedKw).toBe('25.5');
+  });
+
+  test("drops the badge's figure for another boiler", () => {
+    expect(moveMeasurement(storedDraft, buildGasRateDraft({}, SECOND_BOILER)).expectedKw).toBe('');
+  });
+
+  test("takes the new boiler's gas", () => {
+    const lpgDraft = buildGasRateDraft({}, { ...SECOND_BOILER, gasType: 'LPG', cvMJ: '95.65' });
+
+    expect(moveMeasurement(storedDraft, lpgDraft)).toMatchObject({ gasType: 'LPG', cvMJ: '95.65' });
+  });
 });

@@ -2,23 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmDeleteSheet } from '@/components/ui/confirm-delete-sheet';
 
-export function NewTestButton({ hasResult, onConfirm }: { hasResult: boolean; onConfirm: () => void }): ReactElement {
+interface DiscardTestButtonProps {
+  label: string;
+  shouldAsk: boolean;
+  onDiscard: () => void;
+}
+
+export function DiscardTestButton({ label, shouldAsk, onDiscard }: DiscardTestButtonProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
 
-  function confirmNewTest(): void {
+  function discardTest(): void {
     setIsAsking(false);
-    onConfirm();
+    onDiscard();
   }
 
   return (
     <>
-      <Button icon="restart" label="New test" onPress={hasResult ? () => setIsAsking(true) : onConfirm} />
+      <Button icon="restart" label={label} onPress={shouldAsk ? () => setIsAsking(true) : onDiscard} />
       {isAsking && (
         <ConfirmDeleteSheet
-          title="Discard this result?"
+          title="Discard this test?"
           message="Its readings have not been saved to a job."
           confirmLabel="Discard and start new"
-          onConfirm={confirmNewTest}
+          onConfirm={discardTest}
           onDismiss={() => setIsAsking(false)}
         />
       )}

@@ -1,9 +1,0 @@
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-
-const subscribeToFocus = (listener: () => void): (() => void) => focusManager.subscribe(listener);
-
-/** Whether the app is in the foreground. */
-export function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
-}

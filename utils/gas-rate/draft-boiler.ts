@@ -1,0 +1,26 @@
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+import { badgeFieldsSchema } from '@/utils/badge/badge-fields';
+import { parseGasSetting } from '@/utils/badge/read-gas-setting';
+import { gasTypeSchema, type BoilerModel } from '@/utils/catalogue/boiler-model';
+import type { ScanRecord } from '@/utils/scan/scan-record';
+
+/** What a gas rate draft stores about its boiler. Never the serial number. */
+export const draftBoilerSchema = badgeFieldsSchema
+  .pick({ manufacturer: true, model: true, gcNumber: true })
+  .extend({ fuel: gasTypeSchema.nullable(), expectedNetKw: z.number().nullable() });
+export type DraftBoiler = z.infer<typeof draftBoilerSchema>;
+
+export function toDraftBoiler(boilerModel: BoilerModel | null, scanRecord: ScanRecord | null): DraftBoiler | null {
+  const boiler = boilerModel ?? scanRecord;
+  if (!boiler) return null;
+
+  // On a converted boiler the badge names another gas than the catalogue, so the engineer chooses.
+  const badgeGasType = parseGasSetting(scanRecord?.rawText ?? '');
+  const catalogueFuel = boilerModel?.fuel ?? null;
+  return {
+    ...pick(boiler, ['manufacturer', 'model', 'gcNumber']),
+    fuel: badgeGasType === null || badgeGasType === catalogueFuel ? catalogueFuel : null,
+    expectedNetKw: boilerModel?.expectedNetKw ?? null,
+  };
+}
