@@ -3,5 +3,5 @@ import { GuideScreen } from '@/components/guides/guide-screen';
 import { useRouteParameter } from '@/hooks/use-route-parameter';
 
 export default function GuideRoute(): ReactElement {
-  return <GuideScreen guideId={useRouteParameter('id')} />;
+  return <GuideScreen guideId={useRouteParameter('id')} isFromGasRate={useRouteParameter('from') === 'gas-rate'} />;
 }

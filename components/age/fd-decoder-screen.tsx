@@ -23,7 +23,9 @@ export function FdDecoderScreen({ boilerModelId }: { boilerModelId: string | und
 
   const hasFdCode = fdRules.some((rule) => rule.manufacturer === manufacturer);
   const boilerModel = chosenModel?.manufacturer === manufacturer ? chosenModel : null;
-  const manufacturers = new Set([...fdRules, ...SERIAL_DATE_RULES].map((rule) => rule.manufacturer));
+  const manufacturers = new Set([...fdRules, ...SERIAL_DATE_RULES].map((rule) => rule.manufacturer)).add(
+    'Another make',
+  );
 
   return (
     <Screen title="FD Decoder">

@@ -1,10 +1,13 @@
 import { compact } from 'es-toolkit/array';
+import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useRestoreBackup } from '@/hooks/backup/use-backup';
+import { useSettings } from '@/hooks/settings/use-settings';
 import { MAX_BACKUP_BYTES, type BackupRefusal } from '@/utils/backup/backup-file';
 import type { RestoreResult } from '@/utils/backup/backup-repository';
+import { DEFAULT_SETTINGS } from '@/utils/settings/settings';
 import { formatCount } from '@/utils/text/format-count';
 
 interface RestoreReport {
@@ -27,7 +30,7 @@ const FAILURE_REPORTS: Record<BackupRefusal | 'ERROR', RestoreReport> = {
   },
   TOO_LARGE: {
     title: 'That file is too large',
-    message: `Nothing was changed. Flueprint restores backups of up to ${MAX_BACKUP_BYTES / 1_000_000} MB.`,
+    message: `Nothing was changed. Flueprint restores backups of up to ${prettyBytes(MAX_BACKUP_BYTES)}.`,
   },
   ERROR: {
     title: "Couldn't restore that file",
@@ -35,20 +38,22 @@ const FAILURE_REPORTS: Record<BackupRefusal | 'ERROR', RestoreReport> = {
   },
 };
 
-function describeResult(result: RestoreResult): RestoreReport {
+function describeResult(result: RestoreResult, defaultCv: number): RestoreReport {
   if (result.kind !== 'RESTORED') return FAILURE_REPORTS[result.kind];
   const { addedCount, updatedCount, keptCount } = result.counts;
   const sentences = compact([
     `${formatCount(addedCount, 'job')} added.`,
     updatedCount > 0 && `${formatCount(updatedCount, 'job')} updated.`,
     keptCount > 0 && `${formatCount(keptCount, 'job')} already up to date on this phone.`,
+    defaultCv !== DEFAULT_SETTINGS.defaultCv && `Your default calorific value is ${defaultCv} MJ/m³.`,
   ]);
   return { title: 'Backup restored', message: sentences.join(' ') };
 }
 
 export function RestoreButton(): ReactElement {
   const { mutate: restoreBackup, reset: closeSheet, data: result, isPending, isError } = useRestoreBackup();
-  const report = isError ? FAILURE_REPORTS.ERROR : result && describeResult(result);
+  const { defaultCv } = useSettings();
+  const report = isError ? FAILURE_REPORTS.ERROR : result && describeResult(result, defaultCv);
 
   return (
     <>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoilerDocumentsSection } from '@/components/documents/boiler-documents-section';
-import { openGasRate } from '@/components/gas-rate/open-gas-rate';
 import { GuidesSection } from '@/components/guides/guides-section';
 import { EarlierJobsSection } from '@/components/jobs/earlier-jobs-section';
+import { navigateToGasRate } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { layoutStyles } from '@/components/ui/layout-styles';
@@ -29,7 +29,7 @@ export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): Re
 
   function openGasRateForUnit(): void {
     if (editedRecord) cacheScanRecord(editedRecord);
-    openGasRate({ boilerModelId: boilerModel.id, scanRecordId: editedRecord?.id });
+    navigateToGasRate({ boilerModelId: boilerModel.id, scanRecordId: editedRecord?.id });
   }
 
   return (
@@ -57,9 +57,9 @@ export function BoilerDetail({ boilerModel, scanRecord }: BoilerDetailProps): Re
       <GuidesSection />
       <EarlierJobsSection serial={fields.serial} />
       <DiscardGuard
-        isActive={form.formState.dirtyFields.serial === true}
-        title="Discard the serial number?"
-        message="It is kept only when you start a job on this boiler."
+        isActive={form.formState.isDirty}
+        title="Discard what you typed?"
+        message="A serial number or FD code is kept only when you start a job on this boiler."
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { openJob } from '@/components/jobs/open-job';
 import { SaveToJobSheet } from '@/components/jobs/save-to-job-sheet';
+import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { useStartJob } from '@/hooks/jobs/use-job-mutations';
@@ -20,7 +20,7 @@ export function StartJobButton({ onSaved, ...boilerSource }: StartJobButtonProps
   function showJob(jobId: string): void {
     setIsChoosingJob(false);
     onSaved();
-    openJob(jobId);
+    navigateToJob(jobId);
   }
 
   function startJob(): void {

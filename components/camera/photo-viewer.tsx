@@ -10,6 +10,7 @@ const ENLARGED_SCALE = 2;
 /** Taps from the centre of the enlarged photo to its edge. */
 const MAX_PAN_STEPS = 2;
 const PAN_STEP_PERCENT = (50 * (ENLARGED_SCALE - 1)) / MAX_PAN_STEPS;
+const CENTER = { x: 0, y: 0 };
 
 const PAN_DIRECTIONS = [
   { label: 'Look left', icon: 'arrow-left', x: 1, y: 0 },
@@ -18,11 +19,17 @@ const PAN_DIRECTIONS = [
   { label: 'Look right', icon: 'arrow-right', x: -1, y: 0 },
 ] as const;
 
+interface PhotoViewerProps {
+  photo: Photo;
+  label: string;
+  isInitiallyEnlarged?: boolean;
+}
+
 /** A photo to check figures against. It enlarges and pans with buttons, since gloves cannot pinch. */
-export function PhotoViewer({ photo, label }: { photo: Photo; label: string }): ReactElement {
+export function PhotoViewer({ photo, label, isInitiallyEnlarged = false }: PhotoViewerProps): ReactElement {
   const { cardOutline } = useAppTheme();
   // Null at normal size.
-  const [panSteps, setPanSteps] = useState<{ x: number; y: number } | null>(null);
+  const [panSteps, setPanSteps] = useState(isInitiallyEnlarged ? CENTER : null);
   const enlargedStyle = panSteps && {
     left: `${(panSteps.x - MAX_PAN_STEPS) * PAN_STEP_PERCENT}%` as const,
     top: `${(panSteps.y - MAX_PAN_STEPS) * PAN_STEP_PERCENT}%` as const,
@@ -44,7 +51,7 @@ export function PhotoViewer({ photo, label }: { photo: Photo; label: string }): 
       <Button
         icon={panSteps ? 'magnify-minus-outline' : 'magnify-plus-outline'}
         label={panSteps ? 'Show whole photo' : 'Enlarge photo'}
-        onPress={() => setPanSteps(panSteps ? null : { x: 0, y: 0 })}
+        onPress={() => setPanSteps(panSteps ? null : CENTER)}
       />
       {panSteps && (
         <View style={layoutStyles.row}>

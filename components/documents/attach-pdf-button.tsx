@@ -28,7 +28,6 @@ export function AttachPdfButton({ boilerModel }: { boilerModel: BoilerModel }): 
               key={document.id}
               icon="file-document-outline"
               label={document.title}
-
               onPress={() => {
                 setIsOpen(false);
                 attachPdf(document);

@@ -3,17 +3,18 @@ import { ConfirmDeleteSheet } from '@/components/ui/confirm-delete-sheet';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Section } from '@/components/ui/section';
-import { useDetachPdf } from '@/hooks/documents/use-added-pdfs';
 import { useModelDocuments } from '@/hooks/documents/use-documents';
+import { useDetachDocument } from '@/hooks/documents/use-download-actions';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import { needsDownload, type LibraryDocument } from '@/utils/documents/library-document';
+import { describeDetachment } from '@/utils/documents/describe-document';
+import { isStored, needsDownload, type LibraryDocument } from '@/utils/documents/library-document';
 import { AddManualButtons } from './add-manual-buttons';
 import { DocumentCard } from './document-card';
 import { LowStorageNotice } from './low-storage-notice';
 
 export function BoilerDocumentsSection({ boilerModel }: { boilerModel: BoilerModel }): ReactElement {
   const documentsQuery = useModelDocuments(boilerModel.id);
-  const detachPdf = useDetachPdf();
+  const detachDocument = useDetachDocument();
   const [pdfToRemove, setPdfToRemove] = useState<LibraryDocument | null>(null);
   const documents = documentsQuery.data;
 
@@ -33,7 +34,9 @@ export function BoilerDocumentsSection({ boilerModel }: { boilerModel: BoilerMod
           key={document.id}
           document={document}
           deleteAction={
-            document.origin === 'added' ? { label: 'Remove', onPress: () => setPdfToRemove(document) } : null
+            document.origin === 'added' || isStored(document)
+              ? { label: 'Remove', onPress: () => setPdfToRemove(document) }
+              : null
           }
         />
       ))}
@@ -41,12 +44,12 @@ export function BoilerDocumentsSection({ boilerModel }: { boilerModel: BoilerMod
       {pdfToRemove && (
         <ConfirmDeleteSheet
           title="Remove this PDF?"
-          message={`“${pdfToRemove.title}” will be removed from this model. Other models that use it keep it, and your original file stays where it is.`}
+          message={describeDetachment(pdfToRemove)}
           confirmLabel="Remove PDF"
           onDismiss={() => setPdfToRemove(null)}
           onConfirm={() => {
             setPdfToRemove(null);
-            detachPdf(pdfToRemove);
+            detachDocument(pdfToRemove);
           }}
         />
       )}

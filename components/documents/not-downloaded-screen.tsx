@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { MessageState } from '@/components/ui/message-state';
 import { Screen } from '@/components/ui/screen';
+import { useIsOffline } from '@/hooks/catalogue/use-catalogue-sync';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatKindAndSize, getStatusDetail } from '@/utils/documents/describe-document';
 import { needsDownload, type LibraryDocument } from '@/utils/documents/library-document';
@@ -11,9 +12,14 @@ import { DownloadProgress } from './download-progress';
 import { getStatusBadge } from './get-status-badge';
 import { LowStorageNotice } from './low-storage-notice';
 
-function getMessage(document: LibraryDocument, isOnline: boolean): ComponentProps<typeof MessageState> {
+function getMessage(
+  document: LibraryDocument,
+  isOnline: boolean,
+  isServerUnreachable: boolean,
+): ComponentProps<typeof MessageState> {
   const detail = getStatusDetail(document, isOnline) ?? undefined;
-  if (!isOnline && needsDownload(document)) {
+  const hasNoThroughput = isServerUnreachable && document.failure === 'NETWORK';
+  if ((!isOnline || hasNoThroughput) && needsDownload(document)) {
     return { icon: 'cloud-off-outline', title: 'Not downloaded – available when online', detail };
   }
   const { icon, label } = getStatusBadge(document, isOnline);
@@ -23,6 +29,7 @@ function getMessage(document: LibraryDocument, isOnline: boolean): ComponentProp
 /** Stands in for the reader until the phone has the file. */
 export function NotDownloadedScreen({ document }: { document: LibraryDocument }): ReactElement {
   const isOnline = useIsOnline();
+  const isServerUnreachable = useIsOffline();
   return (
     <Screen title="Manual" footer={needsDownload(document) && <DownloadButton document={document} variant="main" />}>
       <View>
@@ -30,7 +37,7 @@ export function NotDownloadedScreen({ document }: { document: LibraryDocument })
         <AppText color="secondaryText">{formatKindAndSize(document)}</AppText>
       </View>
       <LowStorageNotice />
-      <MessageState {...getMessage(document, isOnline)}>
+      <MessageState {...getMessage(document, isOnline, isServerUnreachable)}>
         {document.downloadState === 'downloading' && <DownloadProgress document={document} />}
       </MessageState>
     </Screen>

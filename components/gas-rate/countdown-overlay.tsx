@@ -22,7 +22,6 @@ export function CountdownOverlay({ startedAtMs, alertAtMs }: { startedAtMs: numb
         <Button
           icon="close"
           label="Cancel"
-
           style={styles.cancelButton}
           onPress={() => dispatch({ type: 'CANCELLED' })}
         />

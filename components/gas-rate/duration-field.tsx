@@ -25,6 +25,9 @@ export function DurationField({ error }: { error: string | undefined }): ReactEl
         error={durationSec !== '' || (endReading !== '' && !draft.isTestDial) ? error : undefined}
         onChangeText={typeDuration}
       />
+      {draft.isTestDial && durationSec !== '' && (
+        <Button icon="timer-outline" label="Time again" onPress={() => dispatch({ type: 'DURATION_CLEARED' })} />
+      )}
       {durationSec === '' && lastTimedDurationSec !== null && (
         <Button
           label={`Same test: use the timed ${lastTimedDurationSec} s`}

@@ -7,7 +7,7 @@ import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-ga
 import { useNowMs } from '@/hooks/gas-rate/use-now';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOnScreen } from '@/hooks/use-is-on-screen';
-import { evaluateDraft } from '@/utils/gas-rate/evaluate-draft';
+import { endReadingSchema, getFieldError } from '@/utils/gas-rate/field-schemas';
 import { formatElapsed } from '@/utils/text/format-elapsed';
 import { DiscardTestButton } from './discard-test-button';
 import { EndTimeChoice } from './end-time-choice';
@@ -22,13 +22,13 @@ function getTitle(endedAtMs: number | null, nowMs: number): string {
 }
 
 export function EndPromptOverlay({ startedAtMs, alertAtMs }: { startedAtMs: number; alertAtMs: number }): ReactElement {
-  const draft = useGasRateDraft();
   const dispatch = useDispatchMeasurement();
   const isOnScreen = useIsOnScreen();
   const nowMs = useNowMs();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { startReading, endReading, durationSec, endedAtMs } = draft.measurement;
-  const endReadingError = evaluateDraft(draft).errors.endReading;
+  const { startReading, endReading, durationSec, endedAtMs } = useGasRateDraft().measurement;
+  // An end below the start is left to the form, where either reading can be corrected.
+  const endReadingError = getFieldError(endReadingSchema.safeParse(endReading));
   const hasEndTime = endedAtMs !== null;
   const title = getTitle(endedAtMs, nowMs);
   useAnnouncement(title);
@@ -48,13 +48,14 @@ export function EndPromptOverlay({ startedAtMs, alertAtMs }: { startedAtMs: numb
       footer={hasEndTime && <Button variant="main" label="Show result" onPress={confirmEndReading} />}
     >
       <AppText variant="strong">The timer ended {formatElapsed(nowMs - alertAtMs)} ago</AppText>
+      {/* Above the field: its time is the tap's, so it comes before typing, and the keyboard must not cover it. */}
+      <EndTimeChoice />
       <ReadingField
         position="end"
         autoFocus={hasEndTime}
         hint={`Started at ${startReading}`}
         error={isSubmitted ? endReadingError : undefined}
       />
-      <EndTimeChoice />
       <FactGrid
         facts={[
           { label: 'Since the start', value: formatElapsed(nowMs - startedAtMs) },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GasRateFormContext } from '@/hooks/gas-rate/use-gas-rate-draft';
-import { BLANK_DRAFT, useDraftAtLaunch, useStoredGasRateForm } from '@/hooks/gas-rate/use-stored-gas-rate-form';
+import { useDraftAtLaunch, useStoredGasRateForm } from '@/hooks/gas-rate/use-stored-gas-rate-form';
+import { BLANK_DRAFT } from '@/utils/gas-rate/gas-rate-draft';
 
 /** Must be inside StartupGate, which waits for the stored draft. */
 export function GasRateDraftProvider({ children }: { children: ReactNode }): ReactElement {

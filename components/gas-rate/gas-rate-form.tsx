@@ -45,9 +45,9 @@ export function GasRateForm({ jobId, onNewTest }: GasRateFormProps): ReactElemen
   }
 
   function showFirstError(): void {
-    const isInUpperGroup = errors.startReading ?? errors.dialVolumeFt3 ?? errors.gasType;
+    const upperGroupError = errors.startReading ?? errors.dialVolumeFt3 ?? errors.gasType;
     setIsSubmitted(true);
-    scrollViewRef.current?.scrollTo({ y: isInUpperGroup ? 0 : lowerGroupTopRef.current });
+    scrollViewRef.current?.scrollTo({ y: upperGroupError ? 0 : lowerGroupTopRef.current });
   }
 
   function startNewTest(): void {
@@ -78,7 +78,11 @@ export function GasRateForm({ jobId, onNewTest }: GasRateFormProps): ReactElemen
         shouldAsk={result !== null || draft.measurement.endReading !== ''}
         onDiscard={startNewTest}
       />
-      <LinkRow icon="table" label="Gas rating guide and tables" onPress={() => router.push('/guides/gas-rating')} />
+      <LinkRow
+        icon="table"
+        label="Gas rating tables and guide"
+        onPress={() => router.push('/guides/gas-rating?from=gas-rate')}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import type { GasRateResult } from '@/utils/gas-rate/gas-rate-test';
 interface GasRateResultCardProps {
   result: GasRateResult;
   /** Flags a test of another gas. */
-  boilerFuel?: GasType | null;
+  boilerFuel: GasType | null | undefined;
   /** Shown at the foot of the card. */
   children?: ReactNode;
 }

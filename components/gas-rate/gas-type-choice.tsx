@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { useGasRateDraft, useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { useSettings } from '@/hooks/settings/use-settings';
-import { gasTypeSchema, type GasType } from '@/utils/catalogue/boiler-model';
-import { GAS_PROPERTIES } from '@/utils/gas-rate/gas-properties';
+import type { GasType } from '@/utils/catalogue/boiler-model';
 import { getDefaultCv } from '@/utils/gas-rate/gas-rate-draft';
-
-const GAS_TYPE_CHOICES = gasTypeSchema.options.map((value) => ({ value, label: GAS_PROPERTIES[value].label }));
+import { GAS_TYPE_CHOICES } from './gas-rate-choices';
 
 export function GasTypeChoice({ error }: { error: string | undefined }): ReactElement {
   const { gasType } = useGasRateDraft();

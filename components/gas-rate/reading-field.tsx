@@ -8,7 +8,7 @@ import { MAIN_ACTION_HEIGHT } from '@/components/ui/theme';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { READING_POSITIONS, type ReadingPosition } from '@/utils/gas-rate/reading-position';
 
-interface ReadingFieldProps extends Pick<TextFieldProps, 'hint' | 'error' | 'autoFocus' | 'onBlur' | 'ref'> {
+interface ReadingFieldProps extends Pick<TextFieldProps, 'hint' | 'error' | 'autoFocus' | 'onBlur'> {
   position: ReadingPosition;
 }
 

@@ -5,8 +5,8 @@ import { useDispatchMeasurement, useGasRateDraft, useGasRateForm } from '@/hooks
 import type { GasRateErrors } from '@/utils/gas-rate/evaluate-draft';
 import type { Measurement } from '@/utils/gas-rate/measurement';
 import type { TimerDurationSec } from '@/utils/settings/settings';
+import { TIMER_CHOICES } from './gas-rate-choices';
 import { ReadingField } from './reading-field';
-import { TIMER_CHOICES } from './timer-choices';
 
 export interface VolumeFieldsProps {
   errors: GasRateErrors;
@@ -32,6 +32,7 @@ export function ReadingFields({ errors, isSubmitted }: VolumeFieldsProps): React
 
   function changeTimerDuration(durationSec: TimerDurationSec): void {
     setValue('timerDurationSec', durationSec);
+    setValue('isTimerChosen', true);
     // A timed test's duration comes only from its times.
     if (measurement.startedAtMs === null) dispatch({ type: 'DURATION_TYPED', text: String(durationSec) });
   }

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { useBoilerModel } from '@/hooks/catalogue/use-catalogue';
 import { useGasRateDraft, useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
-import { BLANK_DRAFT } from '@/hooks/gas-rate/use-stored-gas-rate-form';
 import { useAddGasRateTest } from '@/hooks/jobs/use-job-mutations';
 import { useScanRecord } from '@/hooks/scan/use-scan-record';
 import { useServices } from '@/hooks/use-services';
+import { BLANK_DRAFT } from '@/utils/gas-rate/gas-rate-draft';
 import type { GasRateResult } from '@/utils/gas-rate/gas-rate-test';
 import { createScanRecord } from '@/utils/scan/scan-record';
 

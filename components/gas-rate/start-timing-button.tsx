@@ -4,6 +4,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { useServices } from '@/hooks/use-services';
 import { evaluateDraft } from '@/utils/gas-rate/evaluate-draft';
+import { isStartReadingExpired } from '@/utils/gas-rate/reduce-measurement';
 
 /** Starts the timer, or the test dial's stopwatch. It needs only the start reading or the dial size. */
 export function StartTimingButton({ onRefused }: { onRefused: () => void }): ReactElement {
@@ -16,12 +17,8 @@ export function StartTimingButton({ onRefused }: { onRefused: () => void }): Rea
     const nowMs = clock.getNowMs();
     const { errors } = evaluateDraft(draft);
     if (errors.startReading ?? errors.dialVolumeFt3) return onRefused();
-    const { isStartPhotographed, startedAtMs } = draft.measurement;
-    if (!isTestDial && isStartPhotographed && nowMs - (startedAtMs ?? nowMs) >= timerDurationSec * 1000) {
-      return showToast(
-        'error',
-        'The start photo is older than the timer – photograph the end reading, or retake the start',
-      );
+    if (!isTestDial && isStartReadingExpired(draft.measurement, timerDurationSec, nowMs)) {
+      return showToast('error', 'The meter has passed this start reading – enter the end reading, or take a new start');
     }
     dispatch(isTestDial ? { type: 'STOPWATCH_STARTED', nowMs } : { type: 'TIMER_STARTED', nowMs, timerDurationSec });
   }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { useGasRateDraft, useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
+import { TEST_DIAL_VOLUMES_FT3 } from '@/utils/gas-rate/gas-rate-test';
 import type { VolumeFieldsProps } from './reading-fields';
 
-const DIAL_CHOICES = [0.5, 1, 2, 5].map((volumeFt3) => ({ value: volumeFt3, label: `${volumeFt3} ft³` }));
+const DIAL_CHOICES = TEST_DIAL_VOLUMES_FT3.map((volumeFt3) => ({ value: volumeFt3, label: `${volumeFt3} ft³` }));
 
 export function TestDialChoice({ errors, isSubmitted }: VolumeFieldsProps): ReactElement {
   const { dialVolumeFt3, measurement } = useGasRateDraft();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { FactGrid } from '@/components/ui/fact-grid';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
@@ -11,17 +12,34 @@ import { GasRateResultCard } from './gas-rate-result-card';
 export function UnsavedTestScreen({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }): ReactElement {
   const draft = useGasRateDraft();
   const { result } = evaluateDraft(draft);
+  const { startReading, endReading } = draft.measurement;
   const boilerName = draft.boiler && formatBoilerName(draft.boiler);
   const boilerText = boilerName === null ? '' : ` for ${boilerName}`;
 
   return (
-    <Screen title="Gas Rate" footer={<Button variant="main" label="Discard and start new" onPress={onDiscard} />}>
+    <Screen
+      title="Gas Rate"
+      footer={
+        <>
+          <Button variant="destructive" icon="delete-outline" label="Discard and start new" onPress={onDiscard} />
+          <Button variant="main" label="Use this test" onPress={onKeep} />
+        </>
+      }
+    >
       <Notice
         message="You have an unsaved test"
         detail={`It was taken${boilerText} on ${formatDateTime(draft.measuredAtMs)}.`}
       />
-      <Button label="Use this test" onPress={onKeep} />
-      {result && <GasRateResultCard result={result} />}
+      {result ? (
+        <GasRateResultCard result={result} boilerFuel={draft.boiler?.fuel} />
+      ) : (
+        <FactGrid
+          facts={[
+            { label: 'Start', value: startReading || null },
+            { label: 'End', value: endReading || null },
+          ]}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { ChoiceGroup, type Choice } from '@/components/ui/choice-group';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { GUIDES } from '@/utils/guides/guides';
 import { GasRateLookup } from './gas-rate-lookup';
 import { GuideSectionView } from './guide-section-view';
@@ -15,8 +16,15 @@ const PART_CHOICES: Choice<GuidePart>[] = [
   { value: 'reference', label: 'Tables' },
 ];
 
-export function GuideScreen({ guideId }: { guideId: string | undefined }): ReactElement {
-  const [part, setPart] = useState<GuidePart>('procedure');
+interface GuideScreenProps {
+  guideId: string | undefined;
+  /** Opens on the look-up table for the test in Gas Rate. */
+  isFromGasRate: boolean;
+}
+
+export function GuideScreen({ guideId, isFromGasRate }: GuideScreenProps): ReactElement {
+  const [part, setPart] = useState<GuidePart>(isFromGasRate ? 'reference' : 'procedure');
+  const draft = useGasRateDraft();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const guide = GUIDES.find(({ id }) => id === guideId);
   if (!guide) return <NotFoundScreen title="Guide not found" detail="Open any boiler to see the guides." />;
@@ -35,7 +43,7 @@ export function GuideScreen({ guideId }: { guideId: string | undefined }): React
       }
     >
       <Notice message="General guidance" detail="The manufacturer's instructions come first." />
-      {guide.id === 'gas-rating' && part === 'reference' && <GasRateLookup />}
+      {guide.id === 'gas-rating' && part === 'reference' && <GasRateLookup draft={isFromGasRate ? draft : null} />}
       {guide[part].map((section) => (
         <GuideSectionView key={section.title} section={section} />
       ))}

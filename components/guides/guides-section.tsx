@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { navigateToGuide } from '@/components/navigation';
 import { AppText } from '@/components/ui/app-text';
 import type { IconName } from '@/components/ui/icon';
 import { LinkCard } from '@/components/ui/link-card';
@@ -23,7 +23,7 @@ export function GuidesSection(): ReactElement {
           icon={GUIDE_ICONS[id]}
           label={`${title} guide`}
           accessibilityHint={summary}
-          onPress={() => router.push({ pathname: '/guides/[id]', params: { id } })}
+          onPress={() => navigateToGuide(id)}
         >
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" color="secondaryText">

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BoilerRow } from '@/components/boilers/boiler-row';
+import { navigateToBoiler } from '@/components/navigation';
 import { AppText } from '@/components/ui/app-text';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Section } from '@/components/ui/section';
@@ -15,11 +15,7 @@ export function RecentBoilersSection(): ReactElement {
         <AppText color="secondaryText">Scan a badge or search, and the boiler will be listed here.</AppText>
       )}
       {recentQuery.data?.map((boilerModel) => (
-        <BoilerRow
-          key={boilerModel.id}
-          boilerModel={boilerModel}
-          onSelect={({ id }) => router.push({ pathname: '/boilers/[id]', params: { id } })}
-        />
+        <BoilerRow key={boilerModel.id} boilerModel={boilerModel} onSelect={({ id }) => navigateToBoiler(id)} />
       ))}
     </Section>
   );

@@ -51,7 +51,6 @@ function BoilerChooser({ job }: { job: Job }): ReactElement {
             variant="primary"
             label="Use this boiler"
             isBusy={changeMutation.isPending}
-
             onPress={() => changeBoiler(proposedModel)}
           />
         </Sheet>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { MessageState } from '@/components/ui/message-state';
@@ -12,7 +13,6 @@ import { JOB_STATUSES, type JobStatus } from '@/utils/jobs/job';
 import { FindBoilerButtons } from './find-boiler-buttons';
 import { JobRow } from './job-row';
 import { NewJobButton } from './new-job-button';
-import { openJob } from './open-job';
 
 const STATUS_CHOICES = [
   { value: null, label: 'All jobs' },
@@ -51,7 +51,7 @@ function FilteredJobList(): ReactElement {
       <CardList
         items={jobsQuery.data ?? []}
         scrollResetKey={query}
-        renderCard={(job) => <JobRow job={job} onSelect={openJob} />}
+        renderCard={(job) => <JobRow job={job} onSelect={navigateToJob} />}
         header={<SelectField label="Status" choices={STATUS_CHOICES} value={status} onChange={setStatus} />}
         emptyState={
           jobsQuery.isSuccess ? (

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useStartJob } from '@/hooks/jobs/use-job-mutations';
 import { FindBoilerButtons } from './find-boiler-buttons';
-import { openJob } from './open-job';
 
 export function NewJobButton(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -22,7 +22,7 @@ export function NewJobButton(): ReactElement {
             icon="clipboard-list-outline"
             label="Add the boiler later"
             isBusy={startMutation.isPending}
-            onPress={() => startMutation.mutate({ boilerModel: null, scanRecord: null }, { onSuccess: openJob })}
+            onPress={() => startMutation.mutate({ boilerModel: null, scanRecord: null }, { onSuccess: navigateToJob })}
           />
         </Sheet>
       )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { navigateToJob } from '@/components/navigation';
 import { AppText } from '@/components/ui/app-text';
 import { LinkCard } from '@/components/ui/link-card';
 import { useOpenJobs } from '@/hooks/jobs/use-jobs';
 import { formatJobAddress, formatJobBoiler, JOB_TYPE_LABELS } from '@/utils/jobs/describe-job';
-import { openJob } from './open-job';
 
 /** The open job that was changed last. */
 export function OpenJobCard(): ReactElement | null {
@@ -13,7 +13,7 @@ export function OpenJobCard(): ReactElement | null {
   const address = formatJobAddress(job);
   const detail = `${JOB_TYPE_LABELS[job.type]} · ${formatJobBoiler(job)}`;
   return (
-    <LinkCard icon="progress-wrench" label={`Continue, ${address}, ${detail}`} onPress={() => openJob(job.id)}>
+    <LinkCard icon="progress-wrench" label={`Continue, ${address}, ${detail}`} onPress={() => navigateToJob(job.id)}>
       <AppText variant="heading" color="primary">
         Continue
       </AppText>

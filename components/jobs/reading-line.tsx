@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/app-text';
-import type { Reading } from '@/utils/jobs/assess-measurements';
+import type { MeasurementDescription } from '@/utils/jobs/assess-measurements';
 import { ReadingFlag } from './reading-flag';
 
-export function ReadingLine({ label, value, flag }: Reading): ReactElement {
+export function ReadingLine({ label, value, flag }: MeasurementDescription): ReactElement {
   return (
     <>
       <AppText color="secondaryText">

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -5,7 +6,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useSaveToJob, useStartJob } from '@/hooks/jobs/use-job-mutations';
 import { useOpenJobs } from '@/hooks/jobs/use-jobs';
-import { toJobBoiler } from '@/utils/jobs/job-boiler';
+import type { Job } from '@/utils/jobs/job';
+import { isDifferentBoiler, toJobBoiler } from '@/utils/jobs/job-boiler';
 import type { JobInput, SaveToJobRequest } from '@/utils/jobs/save-to-job-repository';
 import { BoilerComparison } from './boiler-comparison';
 import { JOB_REFUSAL_MESSAGES } from './job-refusal-messages';
@@ -23,6 +25,7 @@ export function SaveToJobSheet({ onSaved, onDismiss, ...input }: SaveToJobSheetP
   const startMutation = useStartJob();
   const saveMutation = useSaveToJob();
   const isSaving = startMutation.isPending || saveMutation.isPending;
+  const incomingBoiler = toJobBoiler(input);
 
   function saveToNewJob(): void {
     if (!isSaving) startMutation.mutate(input, { onSuccess: (jobId) => onSaved(jobId) });
@@ -47,30 +50,34 @@ export function SaveToJobSheet({ onSaved, onDismiss, ...input }: SaveToJobSheetP
     const request = { ...input, jobId: job.id };
     return (
       <Sheet title="That job has a different boiler" dismissLabel="Choose another job" onDismiss={saveMutation.reset}>
-        <BoilerComparison jobBoiler={job} incomingBoiler={toJobBoiler(input)} />
+        <BoilerComparison jobBoiler={job} incomingBoiler={incomingBoiler} />
         {newJobButton}
         {input.gasRateResult && (
           <Button
             label="Save and keep the job's boiler"
-
             onPress={() => saveToOpenJob({ ...request, boilerModel: null, scanRecord: null })}
           />
         )}
         <Button
           label="Save and replace the job's boiler"
-
           onPress={() => saveToOpenJob({ ...request, canReplaceBoiler: true })}
         />
       </Sheet>
     );
   }
+
+  const [otherBoilerJobs, compatibleJobs] = partition(openJobsQuery.data ?? [], (job) =>
+    isDifferentBoiler(job, incomingBoiler),
+  );
+  const renderJob = (job: Job): ReactElement => (
+    <JobRow key={job.id} job={job} onSelect={(jobId) => saveToOpenJob({ ...input, jobId })} />
+  );
   return (
     <Sheet title="Save to which job?" onDismiss={onDismiss}>
+      {compatibleJobs.map(renderJob)}
       {newJobButton}
       <QueryFallback query={openJobsQuery} errorTitle="Couldn't load your open jobs" />
-      {openJobsQuery.data?.map((job) => (
-        <JobRow key={job.id} job={job} onSelect={(jobId) => saveToOpenJob({ ...input, jobId })} />
-      ))}
+      {otherBoilerJobs.map(renderJob)}
     </Sheet>
   );
 }

@@ -30,7 +30,6 @@ function ShareRecordForm({ job }: { job: FullJob }): ReactElement {
           icon="share-variant"
           label={hasDetails ? 'Share record' : 'Share without details'}
           isBusy={shareMutation.isPending}
-
           onPress={() => shareMutation.mutate(job, { onSuccess: goBack })}
         />
       }

@@ -61,7 +61,7 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
       {scan.reading === null && (
         <Notice message="Couldn't read the digits" detail="Type them from the photo, or retake it." />
       )}
-      <PhotoViewer photo={scan.photo} label="Your photo of the meter" />
+      <PhotoViewer photo={scan.photo} label="Your photo of the meter" isInitiallyEnlarged={scan.reading === null} />
       <DecimalField
         label={label}
         isLarge

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { navigateToBoiler, navigateToSearch } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { useSaveScanRecord } from '@/hooks/scan/use-scan-record';
@@ -19,7 +19,7 @@ export function MatchButton({ submitScan, markSaved }: Pick<ScanReview, 'submitS
         onSuccess: () => {
           markSaved();
           setInexactScan(null);
-          router.push({ pathname: '/boilers/[id]', params: { id: boilerModelId, scanRecordId: scanRecord.id } });
+          navigateToBoiler(boilerModelId, scanRecord.id);
         },
       },
     );
@@ -28,7 +28,8 @@ export function MatchButton({ submitScan, markSaved }: Pick<ScanReview, 'submitS
   function handleReviewed(scan: ReviewedScan): void {
     if (scan.match.kind === 'EXACT') return saveAndOpenBoiler(scan.scanRecord, scan.match.boilerModel.id);
     setInexactScan(scan);
-    saveMutation.mutate(scan.scanRecord);
+    // The list asks again, so that "None of these" withdraws an earlier pick.
+    saveMutation.mutate({ ...scan.scanRecord, matchedModelId: null });
   }
 
   return (
@@ -41,7 +42,11 @@ export function MatchButton({ submitScan, markSaved }: Pick<ScanReview, 'submitS
       />
       {inexactScan && (
         <PickListSheet
-          scan={inexactScan}
+          match={inexactScan.match}
+          onSearch={() => {
+            setInexactScan(null);
+            navigateToSearch(inexactScan.scanRecord.id);
+          }}
           onPick={({ id }) => saveAndOpenBoiler(inexactScan.scanRecord, id)}
           onDismiss={() => setInexactScan(null)}
         />

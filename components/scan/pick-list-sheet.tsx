@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BoilerRow } from '@/components/boilers/boiler-row';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import type { ReviewedScan } from '@/hooks/scan/use-scan-review';
 import type { MatchReason } from '@/utils/catalogue/assess-candidate';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import type { BoilerMatch } from '@/utils/catalogue/match-boiler';
 
 const REASON_LABELS: Record<MatchReason, string> = {
   SAME_GC_NUMBER: 'Same GC number',
@@ -15,12 +14,13 @@ const REASON_LABELS: Record<MatchReason, string> = {
 };
 
 interface PickListSheetProps {
-  scan: ReviewedScan;
+  match: BoilerMatch;
   onPick: (boilerModel: BoilerModel) => void;
+  onSearch: () => void;
   onDismiss: () => void;
 }
 
-export function PickListSheet({ scan: { match, scanRecord }, onPick, onDismiss }: PickListSheetProps): ReactElement {
+export function PickListSheet({ match, onPick, onSearch, onDismiss }: PickListSheetProps): ReactElement {
   const candidates = match.kind === 'CANDIDATES' ? match.candidates : [];
   const wording =
     candidates.length > 0
@@ -30,11 +30,6 @@ export function PickListSheet({ scan: { match, scanRecord }, onPick, onDismiss }
           message: 'If the details are right, you can still gas rate this boiler and save it to a job.',
           dismissLabel: 'Back to the details',
         };
-
-  function openSearch(): void {
-    onDismiss();
-    router.push({ pathname: '/search', params: { scanRecordId: scanRecord.id } });
-  }
 
   return (
     <Sheet {...wording} onDismiss={onDismiss}>
@@ -46,7 +41,7 @@ export function PickListSheet({ scan: { match, scanRecord }, onPick, onDismiss }
           onSelect={onPick}
         />
       ))}
-      <Button icon="magnify" label="Search" onPress={openSearch} />
+      <Button icon="magnify" label="Search" onPress={onSearch} />
     </Sheet>
   );
 }

@@ -10,7 +10,6 @@ interface ReadingBadgeScreenProps {
 }
 
 export function ReadingBadgeScreen({ onSkipCloud, onCancel }: ReadingBadgeScreenProps): ReactElement {
-  // The buttons are not in the footer, where the second tap of a double tap on the shutter would land.
   return (
     <Screen title="Scan">
       <LoadingState message="Reading badge…">

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { openJob } from '@/components/jobs/open-job';
 import { SaveToJobSheet } from '@/components/jobs/save-to-job-sheet';
+import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import type { ReviewedScan, ScanReview } from '@/hooks/scan/use-scan-review';
@@ -11,7 +11,7 @@ export function SaveScanButton({ submitScan, markSaved }: Pick<ScanReview, 'subm
   function showJob(jobId: string): void {
     setScan(null);
     markSaved();
-    openJob(jobId);
+    navigateToJob(jobId);
   }
 
   return (

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoilerAgeResult } from '@/components/age/boiler-age-result';
 import { PhotoViewer } from '@/components/camera/photo-viewer';
-import { openGasRate } from '@/components/gas-rate/open-gas-rate';
+import { GuidesSection } from '@/components/guides/guides-section';
+import { navigateToGasRate } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { layoutStyles } from '@/components/ui/layout-styles';
@@ -17,7 +18,7 @@ import { SaveScanButton } from './save-scan-button';
 import { ScanEngineNotice } from './scan-engine-notice';
 
 function openGasRateForScan({ boilerModel, scanRecord }: ReviewedScan): void {
-  openGasRate({ boilerModelId: boilerModel?.id, scanRecordId: scanRecord.id });
+  navigateToGasRate({ boilerModelId: boilerModel?.id, scanRecordId: scanRecord.id });
 }
 
 export function ScanResultForm({ scanRecord }: { scanRecord: ScanRecord }): ReactElement {
@@ -38,12 +39,13 @@ export function ScanResultForm({ scanRecord }: { scanRecord: ScanRecord }): Reac
       {photo && <PhotoViewer photo={photo} label="Your photo of the data badge" />}
       {scanRecord.source === 'badge' && <ScanEngineNotice scanRecord={scanRecord} />}
       <BadgeFormFields control={form.control} />
-      {hasAnyField(fields) && preview && <MatchPreview match={preview.match} />}
+      {hasAnyField(fields) && preview && <MatchPreview {...preview} />}
       <BoilerAgeResult
         evidence={{ ...fields, boilerModel, manufacturer: boilerModel?.manufacturer ?? fields.manufacturer }}
         onAcceptFdCode={(fdCode) => form.setValue('fdCode', fdCode, { shouldDirty: true, shouldValidate: true })}
       />
       <Button icon="meter-gas-outline" label="Gas Rate" onPress={() => actions.submitScan(openGasRateForScan)} />
+      {hasAnyField(fields) && preview && !boilerModel && <GuidesSection />}
       <DiscardGuard
         isActive={form.formState.isDirty}
         title="Discard these details?"

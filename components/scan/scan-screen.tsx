@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { CameraPanel } from '@/components/camera/camera-panel';
+import { navigateToBoiler, navigateToScanResult, navigateToSearch } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { Screen } from '@/components/ui/screen';
 import { useBadgeReader } from '@/hooks/scan/use-badge-reader';
-import { useBarcodeMatcher } from '@/hooks/scan/use-barcode-matcher';
+import { useBarcodeMatcher, type BarcodeScan } from '@/hooks/scan/use-barcode-matcher';
 import { usePhotoPicker } from '@/hooks/use-photo-picker';
-import type { ScanRecord } from '@/utils/scan/scan-record';
 import { EnterByHandButton } from './enter-by-hand-button';
+import { PickListSheet } from './pick-list-sheet';
 import { ReadingBadgeScreen } from './reading-badge-screen';
 
 const MODE_CHOICES = [
@@ -16,18 +17,21 @@ const MODE_CHOICES = [
   { value: 'barcode', label: 'Barcode' },
 ];
 
-function openBarcodeResult({ id: scanRecordId, matchedModelId }: ScanRecord): void {
-  if (matchedModelId === null) router.push({ pathname: '/search', params: { scanRecordId } });
-  else router.push({ pathname: '/boilers/[id]', params: { id: matchedModelId, scanRecordId } });
-}
-
 export function ScanScreen(): ReactElement {
   const [mode, setMode] = useState('badge');
-  const badgeReader = useBadgeReader((scanRecordId) =>
-    router.push({ pathname: '/scan-result', params: { scanRecordId } }),
-  );
-  const matchBarcode = useBarcodeMatcher(openBarcodeResult);
+  const badgeReader = useBadgeReader(navigateToScanResult);
+  const [ambiguousScan, setAmbiguousScan] = useState<BarcodeScan | null>(null);
+  const matchBarcode = useBarcodeMatcher((scan) => {
+    if (scan.match.kind === 'CANDIDATES') setAmbiguousScan(scan);
+    else finishBarcodeScan(scan.scanRecord.id, scan.scanRecord.matchedModelId);
+  });
   const choosePhoto = usePhotoPicker(badgeReader.readPhoto);
+
+  function finishBarcodeScan(scanRecordId: string, boilerModelId: string | null): void {
+    setAmbiguousScan(null);
+    if (boilerModelId === null) navigateToSearch(scanRecordId);
+    else navigateToBoiler(boilerModelId, scanRecordId);
+  }
 
   if (badgeReader.isReading) {
     return (
@@ -56,6 +60,14 @@ export function ScanScreen(): ReactElement {
       >
         <ChoiceGroup label="Scan mode" isLabelHidden choices={MODE_CHOICES} value={mode} onChange={setMode} />
       </CameraPanel>
+      {ambiguousScan && (
+        <PickListSheet
+          match={ambiguousScan.match}
+          onPick={({ id }) => finishBarcodeScan(ambiguousScan.scanRecord.id, id)}
+          onSearch={() => finishBarcodeScan(ambiguousScan.scanRecord.id, null)}
+          onDismiss={() => finishBarcodeScan(ambiguousScan.scanRecord.id, null)}
+        />
+      )}
     </Screen>
   );
 }

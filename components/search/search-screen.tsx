@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { navigateToBoiler } from '@/components/navigation';
 import { EnterByHandButton } from '@/components/scan/enter-by-hand-button';
 import { Screen } from '@/components/ui/screen';
 import { useScanRecord } from '@/hooks/scan/use-scan-record';
@@ -15,7 +15,7 @@ export function SearchScreen({ scanRecordId }: { scanRecordId: string | undefine
       <BoilerSearch
         initialQuery={decodedText}
         emptyAction={<EnterByHandButton scanRecordId={scanRecordId} />}
-        onSelect={({ id }) => router.push({ pathname: '/boilers/[id]', params: { id, scanRecordId } })}
+        onSelect={({ id }) => navigateToBoiler(id, scanRecordId)}
       />
     </Screen>
   );

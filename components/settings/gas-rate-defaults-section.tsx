@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ExactAlarmLink } from '@/components/gas-rate/exact-alarm-link';
-import { TIMER_CHOICES } from '@/components/gas-rate/timer-choices';
+import { TIMER_CHOICES } from '@/components/gas-rate/gas-rate-choices';
 import { Card } from '@/components/ui/card';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { DecimalField } from '@/components/ui/decimal-field';
 import { Section } from '@/components/ui/section';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/use-settings';
-import { createCvSchema } from '@/utils/gas-rate/field-schemas';
+import { createCvSchema, getFieldError } from '@/utils/gas-rate/field-schemas';
 import { GAS_PROPERTIES } from '@/utils/gas-rate/gas-properties';
 
 const cvSchema = createCvSchema('natural gas');
@@ -22,7 +22,7 @@ export function GasRateDefaultsSection(): ReactElement {
   const updateSettings = useUpdateSettings();
   const [cvEdit, setCvEdit] = useState<CvEdit | null>(null);
   const cvText = cvEdit?.text ?? String(defaultCv);
-  const cvError = cvSchema.safeParse(cvText).error?.issues[0]?.message;
+  const cvError = getFieldError(cvSchema.safeParse(cvText));
 
   function changeCv(text: string): void {
     const cvBeforeEdit = cvEdit?.cvBeforeEdit ?? defaultCv;

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { layoutStyles } from './layout-styles';
-import { MAIN_ACTION_HEIGHT, SPACING, TONES, useAppTheme } from './theme';
+import { DISABLED_OPACITY, MAIN_ACTION_HEIGHT, SPACING, TONES, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
@@ -49,7 +49,7 @@ export function Button({
         controlOutline,
         { backgroundColor: palette[fill] },
         isMain && styles.main,
-        isDisabled && styles.disabled,
+        isDisabled && { opacity: DISABLED_OPACITY },
         style,
       ]}
       {...touchableProps}
@@ -66,5 +66,4 @@ export function Button({
 const styles = StyleSheet.create({
   button: { padding: SPACING.small },
   main: { minHeight: MAIN_ACTION_HEIGHT },
-  disabled: { opacity: 0.45 },
 });

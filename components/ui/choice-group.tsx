@@ -25,12 +25,11 @@ interface ChoiceGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Default: all on one line. Choices that do not fit wrap. */
   columnCount?: number;
-  isDisabled?: boolean;
   error?: string;
 }
 
 export function ChoiceGroup<Value>(props: ChoiceGroupProps<Value>): ReactElement {
-  const { label, isLabelHidden, choices, value, onChange, columnCount = choices.length, isDisabled, error } = props;
+  const { label, isLabelHidden, choices, value, onChange, columnCount = choices.length, error } = props;
   const { palette, controlOutline } = useAppTheme();
   // Slightly less than an equal share, to leave room for the gaps.
   const minWidth = `${100 / columnCount - 3}%` as const;
@@ -49,7 +48,6 @@ export function ChoiceGroup<Value>(props: ChoiceGroupProps<Value>): ReactElement
               aria-label={choice.label}
               aria-checked={isSelected}
               isRepeatable
-              isDisabled={isDisabled}
               style={[styles.choice, controlOutline, { minWidth, backgroundColor: palette[fill] }]}
               onPress={() => onChange(choice.value)}
             >

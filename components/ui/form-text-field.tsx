@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'onBlur'> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
-/** A TextField bound to a react-hook-form field. `onChangeText` and `onBlur` run after the form's own handlers. */
+/** A TextField bound to a react-hook-form field. `onChangeText` runs after the form's own handler. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   onChangeText,
-  onBlur,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -28,10 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
             field.onChange(text);
             onChangeText?.(text);
           }}
-          onBlur={(event) => {
-            field.onBlur();
-            onBlur?.(event);
-          }}
+          onBlur={field.onBlur}
           {...textFieldProps}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { CORNER_RADIUS, TONES, useAppTheme, type Tone } from './theme';
+import { CORNER_RADIUS, DISABLED_OPACITY, TONES, useAppTheme, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -23,7 +23,7 @@ export function IconButton({ icon, label, tone = 'neutral', style, ...touchableP
         styles.button,
         tone === 'header' ? headerOutline : controlOutline,
         { backgroundColor: palette[fill] },
-        touchableProps.isDisabled && styles.disabled,
+        touchableProps.isDisabled && { opacity: DISABLED_OPACITY },
         style,
       ]}
       {...touchableProps}
@@ -35,5 +35,4 @@ export function IconButton({ icon, label, tone = 'neutral', style, ...touchableP
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', borderRadius: CORNER_RADIUS },
-  disabled: { opacity: 0.45 },
 });

@@ -3,6 +3,8 @@ import { SPACING } from './theme';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  /** Fills its line of a wrapping row, at any width. */
+  grow: { flexGrow: 1, maxWidth: '100%' },
   /** Lets text in a row wrap instead of overflowing. */
   shrink: { flexShrink: 1 },
   column: { gap: SPACING.small },

@@ -24,7 +24,6 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={hint}
-
       style={[layoutStyles.row, styles.row, controlOutline, { backgroundColor: palette.surface }]}
       onPress={() => onChange(!isOn)}
     >

@@ -2,6 +2,7 @@ import type { TextStyle, ViewStyle } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACING = { small: 8, medium: 16, large: 24, extraLarge: 32 };
+export const DISABLED_OPACITY = 0.45;
 export const CORNER_RADIUS = 12;
 export const TOUCH_TARGET_SIZE = 56;
 export const MAIN_ACTION_HEIGHT = 72;

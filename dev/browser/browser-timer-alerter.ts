@@ -13,6 +13,7 @@ export const browserTimerAlerter: TimerAlerter = {
   prepareAlerts: () => Promise.resolve(),
   hasNotificationPermission: () => Promise.resolve(true),
   scheduleNotification: () => Promise.resolve(),
+  getNotificationTimeMs: () => Promise.resolve(null),
   cancelNotification: () => Promise.resolve(),
   playCountdownBeep: () => playSound(countdownBeepSound),
   playEndAlert: () => playSound(endBeepSound),

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useDeleteAllDocuments } from '@/hooks/documents/use-delete-all-documents';
 import { useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
-import { BLANK_DRAFT } from '@/hooks/gas-rate/use-stored-gas-rate-form';
 import { useServices } from '@/hooks/use-services';
 import { deletePersonalSettings, deleteUserRecords } from '@/utils/backup/user-data-repository';
+import { BLANK_DRAFT } from '@/utils/gas-rate/gas-rate-draft';
 
 /** Every step can be repeated, so a run that fails midway is finished by the next. */
 export function useDeleteAllData(): UseMutationResult<void, Error, void> {

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { addPdf, attachPdf, detachPdf, type AddPdfResult } from '@/utils/documents/added-pdfs';
+import { addPdf, attachPdf, type AddPdfResult } from '@/utils/documents/added-pdfs';
 import type { LibraryDocument } from '@/utils/documents/library-document';
 import { useDocumentMutation } from './use-document-mutation';
 
@@ -16,8 +16,4 @@ export function useAttachPdf(boilerModelId: string): (document: LibraryDocument)
     ({ database }, document: LibraryDocument) => attachPdf(database, document.id, boilerModelId),
     "Couldn't attach that PDF – check the phone's free storage and try again",
   ).mutate;
-}
-
-export function useDetachPdf(): (document: LibraryDocument) => void {
-  return useDocumentMutation(detachPdf, "Couldn't remove that PDF – try again").mutate;
 }

@@ -1,4 +1,4 @@
-import { deleteDocument } from '@/utils/documents/delete-documents';
+import { deleteDocument, detachDocument } from '@/utils/documents/delete-documents';
 import { cancelDownloads, enqueueDownloads } from '@/utils/documents/download-repository';
 import type { LibraryDocument } from '@/utils/documents/library-document';
 import { useDocumentMutation } from './use-document-mutation';
@@ -19,4 +19,8 @@ export function useCancelDownloads(): (documents: LibraryDocument[]) => void {
 
 export function useDeleteDocument(): (document: LibraryDocument) => void {
   return useDocumentMutation(deleteDocument, "Couldn't delete that – try again").mutate;
+}
+
+export function useDetachDocument(): (document: LibraryDocument) => void {
+  return useDocumentMutation(detachDocument, "Couldn't remove that PDF – try again").mutate;
 }

@@ -2,12 +2,8 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '@/hooks/use-services';
-import { createGasRateDraft, NO_BOILER, type GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
+import type { GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
 import { loadGasRateDraft, saveGasRateDraft } from '@/utils/gas-rate/gas-rate-draft-repository';
-import { DEFAULT_SETTINGS } from '@/utils/settings/settings';
-
-/** It holds nothing that the engineer typed, so Gas Rate replaces it on opening. */
-export const BLANK_DRAFT = createGasRateDraft(NO_BOILER, DEFAULT_SETTINGS, 0);
 
 /** The draft as the last run of the app left it. */
 export function useDraftAtLaunch(): UseQueryResult<GasRateDraft | null> {

@@ -2,16 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useServices } from '@/hooks/use-services';
-import { matchBoiler } from '@/utils/catalogue/match-boiler';
+import { matchBoiler, type BoilerMatch } from '@/utils/catalogue/match-boiler';
 import { parseBarcodePayload } from '@/utils/catalogue/parse-barcode-payload';
 import { createScanRecord, type ScanRecord } from '@/utils/scan/scan-record';
 import { useCacheScanRecord } from './use-scan-record';
 
+export interface BarcodeScan {
+  /** Not yet saved. */
+  scanRecord: ScanRecord;
+  match: BoilerMatch;
+}
+
 /**
  * Returns the handler for decoded barcodes. The camera reports one many times a second, so only the first counts
- * until the screen is focused again. `onMatched` receives the unsaved record, with or without a matched model.
+ * until the screen is focused again.
  */
-export function useBarcodeMatcher(onMatched: (scanRecord: ScanRecord) => void): (payload: string) => void {
+export function useBarcodeMatcher(onMatched: (scan: BarcodeScan) => void): (payload: string) => void {
   const services = useServices();
   const cacheScanRecord = useCacheScanRecord();
   const hasPayloadRef = useRef(false);
@@ -27,7 +33,7 @@ export function useBarcodeMatcher(onMatched: (scanRecord: ScanRecord) => void): 
       const matchedModelId = match.kind === 'EXACT' ? match.boilerModel.id : null;
       const scanRecord = createScanRecord(services, { ...reading, source: 'barcode', matchedModelId });
       cacheScanRecord(scanRecord);
-      return scanRecord;
+      return { scanRecord, match };
     },
     meta: { errorMessage: "Couldn't look up that barcode – try again, or use Search" },
   });

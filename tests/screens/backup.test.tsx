@@ -51,10 +51,10 @@ test.each([
   expect(screen.getByText(expectedCount)).toBeOnTheScreen();
 });
 
-test('Restore says how many jobs it added', async () => {
+test('Restore says what it changed', async () => {
   await restoreText(JSON.stringify(backupFixture));
 
-  expect(screen.getByText('3 jobs added.')).toBeOnTheScreen();
+  expect(screen.getByText('3 jobs added. Your default calorific value is 39.5 MJ/m³.')).toBeOnTheScreen();
 });
 
 test("Restore fills in the engineer's empty details", async () => {

@@ -3,12 +3,7 @@ import { buildBoilerModel } from '@/tests/support/build-boiler-model';
 import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { tapControl, typeText } from './support/user-actions';
-
-async function typeReadings(startReading, endReading) {
-  await typeText('Start reading', startReading);
-  await typeText('End reading', endReading);
-}
+import { tapControl, typeReadings, typeText } from './support/user-actions';
 
 async function openFromBoiler(overrides) {
   const services = await createTestServices();

@@ -34,6 +34,14 @@ test('the look-up table follows the chosen gas and meter', async () => {
   expect(screen.getByLabelText('1 ft³ turn: 100 s, m³/h: 1.02, Gross kW: 27.09, Net kW: 24.85')).toBeOnTheScreen();
 });
 
+test("Gas Rate opens the look-up table for its test's gas and meter", async () => {
+  await renderApp('/gas-rate');
+
+  await tapControls('LPG', 'Imperial ft³', 'Test dial', '1 ft³', 'Gas rating tables and guide');
+
+  expect(screen.getByLabelText(/^1 ft³ turn: 100 s.*Net kW: 24.85$/)).toBeOnTheScreen();
+});
+
 test('an unknown id shows "Guide not found"', async () => {
   await renderApp('/guides/constructor');
 

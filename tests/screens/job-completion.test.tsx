@@ -12,7 +12,7 @@ test('acceptance check 10: a job started from a boiler, fully marked and complet
   await tapControl('Complete');
 
   expect(screen.getByText('Completed – read-only')).toBeOnTheScreen();
-  expect(screen.getByText('25 passed, 0 failed, 0 N/A')).toBeOnTheScreen();
+  expect(screen.getByText('26 passed, 0 failed, 0 N/A')).toBeOnTheScreen();
   expect(screen.queryAllByLabelText(/^(Pass|Address|Notes)$/)).toHaveLength(0);
 });
 
@@ -21,7 +21,7 @@ test('Complete says how many items remain', async () => {
 
   await tapControl('Complete');
 
-  expect(screen.getByText('24 items still to mark')).toBeOnTheScreen();
+  expect(screen.getByText('25 items still to mark')).toBeOnTheScreen();
 });
 
 test('"Mark the rest N/A" completes the job and keeps its marks', async () => {
@@ -30,7 +30,7 @@ test('"Mark the rest N/A" completes the job and keeps its marks', async () => {
 
   await tapControl('Mark the rest N/A');
 
-  expect(screen.getByText('1 passed, 0 failed, 24 N/A')).toBeOnTheScreen();
+  expect(screen.getByText('1 passed, 0 failed, 25 N/A')).toBeOnTheScreen();
 });
 
 test('Complete stops at a measurement that is not a number', async () => {

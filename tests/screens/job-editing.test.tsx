@@ -3,7 +3,7 @@ import { setReadOnly } from '@/tests/support/database-controls';
 import { GAS_RATE_RESULT } from '@/tests/support/job-builders';
 import { markItem, renderJob } from './support/job-actions';
 import { renderApp } from './support/render-app';
-import { advanceTime, tapControl, typeText } from './support/user-actions';
+import { advanceTime, tapControl, typeReadings, typeText } from './support/user-actions';
 
 test('a mark, a measurement and a note are stored with no delay', async () => {
   const { readStoredJob } = await renderJob();
@@ -35,7 +35,7 @@ test('a mark updates the progress without rendering another item', async () => {
 
   await markItem(/^Customer asked/, 'Pass');
 
-  expect(screen.getByText('1 of 25')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 26')).toBeOnTheScreen();
   expect(getLastButtonProps() === propsBefore).toBe(true);
 });
 
@@ -125,8 +125,7 @@ test('a job takes the result back from Gas Rate', async () => {
   const { route } = await renderJob({ boilerModel: null });
   await tapControl('Add gas rate test');
   await tapControl('Natural gas');
-  await typeText('Start reading', '100.000');
-  await typeText('End reading', '100.030');
+  await typeReadings('100.000', '100.030');
 
   await tapControl('Save to job');
 

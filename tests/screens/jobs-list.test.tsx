@@ -3,7 +3,7 @@ import { listRows } from '@/tests/support/database-controls';
 import { GAS_RATE_RESULT, storeCompletedJob, storeOpenJob } from '@/tests/support/job-builders';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { advanceTime, tapControl, typeText } from './support/user-actions';
+import { advanceTime, tapControl, typeReadings, typeText } from './support/user-actions';
 
 test('a fresh install shows the empty state', async () => {
   await renderApp('/jobs');
@@ -82,8 +82,7 @@ describe('with an open job at 4 Mill Lane and an At Risk job at 12 High Street',
   describe("saving another boiler's gas rate", () => {
     beforeEach(async () => {
       await renderApp('/gas-rate?boilerModelId=worcester-bosch-greenstar-25cdi', services);
-      await typeText('Start reading', '100.000');
-      await typeText('End reading', '100.040');
+      await typeReadings('100.000', '100.040');
       await tapControl('Save to job');
     });
 

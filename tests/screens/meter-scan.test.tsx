@@ -42,7 +42,7 @@ test('the timer does not start from a photo that is older than the timer', async
 
   await tapControl('Start timer');
 
-  expect(screen.getByText(/The start photo is older than the timer/)).toBeOnTheScreen();
+  expect(screen.getByText(/The meter has passed this start reading/)).toBeOnTheScreen();
 });
 
 test('two photos time the test from shutter to shutter', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { listRows } from '@/tests/support/database-controls';
 import { fakeCamera } from './support/fake-camera';
 import { renderApp } from './support/render-app';
 import { setAppState, settleApp, tapControl } from './support/user-actions';
@@ -53,7 +54,13 @@ test('a barcode with a known product number opens its Boiler Detail', async () =
 test('a matched barcode stores no scan record', async () => {
   const { database } = await scanBarcode(WORCESTER_SERIAL);
 
-  expect(await database.selectFrom('scanRecords').selectAll().execute()).toEqual([]);
+  expect(await listRows(database, 'scanRecords')).toEqual([]);
+});
+
+test('a barcode that fits several models gives the pick list', async () => {
+  await scanBarcode('7731600098');
+
+  expect(screen.getByText('Which boiler is it?')).toBeOnTheScreen();
 });
 
 test('an unmatched barcode opens Search with its text', async () => {

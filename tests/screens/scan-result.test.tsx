@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { listRows } from '@/tests/support/database-controls';
 import { renderApp } from './support/render-app';
 import { tapControl, tapControls, typeText } from './support/user-actions';
 
@@ -11,7 +12,7 @@ async function photographBadge() {
 test('stores nothing before Match', async () => {
   const { database } = await photographBadge();
 
-  expect(await database.selectFrom('scanRecords').selectAll().execute()).toEqual([]);
+  expect(await listRows(database, 'scanRecords')).toEqual([]);
 });
 
 test('Match stores the scan with its edits', async () => {
@@ -20,7 +21,7 @@ test('Match stores the scan with its edits', async () => {
 
   await tapControl('Match');
 
-  expect(await database.selectFrom('scanRecords').selectAll().execute()).toMatchObject([
+  expect(await listRows(database, 'scanRecords')).toMatchObject([
     { source: 'badge', engine: 'cloud', fdCode: '656', matchedModelId: 'worcester-bosch-greenstar-30i-erp' },
   ]);
 });
@@ -64,6 +65,16 @@ test('Save to job keeps the model that was picked', async () => {
   expect(await database.selectFrom('jobs').select('boilerModelId').execute()).toEqual([
     { boilerModelId: 'worcester-bosch-greenstar-30i-erp' },
   ]);
+});
+
+test('"None of these" withdraws an earlier pick', async () => {
+  const { database } = await photographBadge();
+  await typeText('GC number', '47-406-60');
+  await tapControls('Match', /GC 47-406-62/, 'Back');
+
+  await tapControls('Match', 'None of these', 'Save to job', 'New job');
+
+  expect(await listRows(database, 'jobs')).toMatchObject([{ boilerModelId: null }]);
 });
 
 test('a GC number typed by hand without hyphens opens its boiler', async () => {

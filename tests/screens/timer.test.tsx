@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { advanceTime, setAppState, tapControl, tapControls, typeText } from './support/user-actions';
+import { advanceTime, setAppState, tapControl, tapControls, typeReadings, typeText } from './support/user-actions';
 
 async function startTimer(existingServices = undefined) {
   const services = await renderApp('/gas-rate', existingServices);
@@ -117,8 +117,7 @@ test('readings typed after Cancel give no result without a duration', async () =
   await advanceTime(5000);
   await tapControl('Cancel');
 
-  await typeText('Start reading', '100.000');
-  await typeText('End reading', '100.030');
+  await typeReadings('100.000', '100.030');
 
   expect(screen.queryByText('Net heat input')).toBeNull();
 });
@@ -177,4 +176,43 @@ test('offers the exact alarm setting where the system has one', async () => {
   await tapControl('Allow exact alarms');
 
   expect(services.timerAlerter.openExactAlarmSettings).toHaveBeenCalled();
+});
+
+test('offers the exact alarm setting again after a late notification', async () => {
+  const services = await createTestServices();
+  services.timerAlerter.openExactAlarmSettings = async () => {};
+  await services.settingsStorage.setItem('settings', '{"hasOpenedExactAlarmSettings":true}');
+  await startTimer(services);
+  await setAppState('background');
+  await advanceTime(68_000);
+  services.timerAlerter.getNotificationTimeMs.mockResolvedValue(Date.now());
+
+  await setAppState('active');
+  await tapControl('Start again');
+
+  expect(screen.getByLabelText('Allow exact alarms')).toBeOnTheScreen();
+});
+
+test('a mistyped start reading can be corrected after the timer', async () => {
+  await renderApp('/gas-rate');
+  await typeText('Start reading', '900.000');
+  await tapControl('Start timer');
+  await advanceTime(60_000);
+  await typeText('End reading', '100.030');
+  await tapControl('Show result');
+
+  await typeText('Start reading', '100.000');
+  await tapControl('Same test: use the timed 60 s');
+
+  expect(screen.getByText('17.46 kW')).toBeOnTheScreen();
+});
+
+test('"Time again" restarts the stopwatch on the same dial', async () => {
+  await renderApp('/gas-rate');
+  await tapControls('Imperial ft³', 'Test dial', '2 ft³', 'Start stopwatch');
+  await advanceTime(3000);
+
+  await tapControls('Stop', 'Time again', 'Start stopwatch');
+
+  expect(screen.getByText('Tap Stop after one full turn of the 2 ft³ dial')).toBeOnTheScreen();
 });

@@ -44,15 +44,14 @@ export function parseBarcodePayload(payload: string): BadgeReading {
   const text = host === undefined ? trimmedPayload : decodePercentEscapes(trimmedPayload);
   const gs1 = parseGs1Elements(text);
   const serial = gs1 ? gs1.serial : findSerial(text);
-  const serialParts = parseSerialNumber(serial ?? '');
-  const isWorcester = serialParts?.layout === 'WORCESTER';
+  const isWorcester = parseSerialNumber(serial ?? '')?.layout === 'WORCESTER';
   return {
     // Only a URL's host names a make: its path can hold a word such as "main".
     manufacturer: isWorcester ? 'Worcester Bosch' : findManufacturer(host ?? text),
     model: null,
     gcNumber: findGcNumber(gs1 ? (gs1.productNumber ?? '') : text.replace(serial ?? '', ';')),
     serial,
-    fdCode: isWorcester ? serialParts.fdCode : null,
+    fdCode: null,
     rawText: payload,
   };
 }

@@ -8,6 +8,7 @@ import endBeepSound from '@/assets/sounds/end-beep.wav';
 import type { TimerAlerter } from '@/utils/gas-rate/timer-alerter';
 import {
   cancelNotification,
+  getNotificationTimeMs,
   hasNotificationPermission,
   requestNotificationPermission,
   scheduleNotification,
@@ -47,6 +48,7 @@ export const timerAlerter: TimerAlerter = {
   },
   hasNotificationPermission,
   scheduleNotification,
+  getNotificationTimeMs,
   cancelNotification,
   playCountdownBeep: () => playFromStart(getPlayers().countdownBeep),
   playEndAlert: () => {

@@ -57,6 +57,13 @@ export async function scheduleNotification(alertAtMs: number): Promise<void> {
   });
 }
 
+/** Only Android delivers late. A notification is still in the tray, or was tapped; one swiped away leaves no record. */
+export async function getNotificationTimeMs(): Promise<number | null> {
+  if (Platform.OS !== 'android') return null;
+  const [presentedNotification] = await Notifications.getPresentedNotificationsAsync();
+  return (presentedNotification ?? Notifications.getLastNotificationResponse()?.notification)?.date ?? null;
+}
+
 export async function cancelNotification(): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID);
   await Notifications.dismissNotificationAsync(NOTIFICATION_ID);

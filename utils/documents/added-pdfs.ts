@@ -1,7 +1,6 @@
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import type { AppDatabase } from '@/utils/database/app-database';
 import type { PickedFile } from '@/utils/files/file-picker';
-import { deleteDocument } from './delete-documents';
 import { ADDED_PDFS_DIRECTORY, getAddedPdfPath, type DocumentStorage } from './document-storage';
 import { hasPdfHeader } from './has-pdf-header';
 import type { LibraryDocument } from './library-document';
@@ -73,22 +72,4 @@ export function listAttachablePdfs(
 
 export async function attachPdf(database: AppDatabase, userDocumentId: string, boilerModelId: string): Promise<void> {
   await database.replaceInto('userDocumentLinks').values({ userDocumentId, boilerModelId }).execute();
-}
-
-/** Removes an added PDF from one model. Its file goes with its last model. */
-export async function detachPdf(storage: DocumentStorage, document: LibraryDocument): Promise<void> {
-  const { database } = storage;
-  const otherLink = await database
-    .selectFrom('userDocumentLinks')
-    .select('boilerModelId')
-    .where('userDocumentId', '=', document.id)
-    .where('boilerModelId', '!=', document.boilerModelId)
-    .executeTakeFirst();
-  if (!otherLink) return deleteDocument(storage, document);
-
-  await database
-    .deleteFrom('userDocumentLinks')
-    .where('userDocumentId', '=', document.id)
-    .where('boilerModelId', '=', document.boilerModelId)
-    .execute();
 }

@@ -17,6 +17,43 @@ export async function deleteDocument(
   for (const contentHash of contentHashes) fileStore.deleteFile(getDownloadPath(contentHash));
 }
 
+/** Removes a document from one model. Other models that share its file keep it, and the file goes with the last. */
+export function detachDocument(storage: DocumentStorage, document: LibraryDocument): Promise<void> {
+  return document.origin === 'added' ? detachAddedPdf(storage, document) : detachDownload(storage, document);
+}
+
+async function detachAddedPdf(storage: DocumentStorage, document: LibraryDocument): Promise<void> {
+  const { database } = storage;
+  const otherLink = await database
+    .selectFrom('userDocumentLinks')
+    .select('boilerModelId')
+    .where('userDocumentId', '=', document.id)
+    .where('boilerModelId', '!=', document.boilerModelId)
+    .executeTakeFirst();
+  if (!otherLink) return deleteDocument(storage, document);
+
+  await database
+    .deleteFrom('userDocumentLinks')
+    .where('userDocumentId', '=', document.id)
+    .where('boilerModelId', '=', document.boilerModelId)
+    .execute();
+}
+
+async function detachDownload(storage: DocumentStorage, document: LibraryDocument): Promise<void> {
+  const { database } = storage;
+  const { id, storedHash } = document;
+  const otherDocument = await database
+    .selectFrom('libraryDocuments')
+    .select('id')
+    .where('origin', '=', 'catalogue')
+    .where('storedHash', '=', storedHash)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (!otherDocument || storedHash === null) return deleteDocument(storage, document);
+
+  await database.replaceInto('detachedDocuments').values({ documentId: id, contentHash: storedHash }).execute();
+}
+
 /** Removes every download and added PDF. The catalogue's documents stay, as not downloaded. */
 export async function deleteAllDocuments({ database, fileStore }: DocumentStorage): Promise<void> {
   await database.deleteFrom('documentDownloads').execute();

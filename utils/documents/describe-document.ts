@@ -52,3 +52,7 @@ export function getStatusDetail(document: LibraryDocument, isOnline: boolean): s
 export function describeDeletion({ title, origin }: LibraryDocument): string {
   return `“${title}” will be deleted from Flueprint, for every boiler it covers. ${DELETION_NOTES[origin]}`;
 }
+
+export function describeDetachment({ title, origin }: LibraryDocument): string {
+  return `“${title}” will be removed from this model. Other models that use it keep it. ${DELETION_NOTES[origin]}`;
+}

@@ -22,6 +22,8 @@ export async function enqueueDownloads(database: AppDatabase, documents: Library
   }));
 
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    const ids = batch.map((row) => row.documentId);
+    await database.deleteFrom('detachedDocuments').where('documentId', 'in', ids).execute();
     await database
       .insertInto('documentDownloads')
       .values(batch)

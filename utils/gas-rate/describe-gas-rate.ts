@@ -19,7 +19,7 @@ export function formatKw(kw: number): string {
 }
 
 /** The verdicts on a result, in the wording that the screens and the job record share. */
-export function listGasRateFlags(result: GasRateResult, boilerFuel?: GasType | null): GasRateFlag[] {
+export function listGasRateFlags(result: GasRateResult, boilerFuel: GasType | null | undefined): GasRateFlag[] {
   const flags: GasRateFlag[] = [];
   if (result.grossKw > MAX_PLAUSIBLE_KW) {
     flags.push({ tone: 'warning', message: 'Check the readings and the decimal point' });

@@ -1,8 +1,8 @@
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { badgeFieldsSchema } from '@/utils/badge/badge-fields';
-import { parseGasSetting } from '@/utils/badge/read-gas-setting';
 import { gasTypeSchema, type BoilerModel } from '@/utils/catalogue/boiler-model';
+import { hasFuelConflict } from '@/utils/scan/has-fuel-conflict';
 import type { ScanRecord } from '@/utils/scan/scan-record';
 
 /** What a gas rate draft stores about its boiler. Never the serial number. */
@@ -15,12 +15,9 @@ export function toDraftBoiler(boilerModel: BoilerModel | null, scanRecord: ScanR
   const boiler = boilerModel ?? scanRecord;
   if (!boiler) return null;
 
-  // On a converted boiler the badge names another gas than the catalogue, so the engineer chooses.
-  const badgeGasType = parseGasSetting(scanRecord?.rawText ?? '');
-  const catalogueFuel = boilerModel?.fuel ?? null;
   return {
     ...pick(boiler, ['manufacturer', 'model', 'gcNumber']),
-    fuel: badgeGasType === null || badgeGasType === catalogueFuel ? catalogueFuel : null,
+    fuel: boilerModel && !hasFuelConflict(boilerModel, scanRecord) ? boilerModel.fuel : null,
     expectedNetKw: boilerModel?.expectedNetKw ?? null,
   };
 }

@@ -1,11 +1,11 @@
 import Big from 'big.js';
-import type { z } from 'zod';
 import { calculateGasRate } from './calculate-gas-rate';
 import {
   createCvSchema,
   durationSecSchema,
   endReadingSchema,
   expectedKwSchema,
+  getFieldError,
   startReadingSchema,
 } from './field-schemas';
 import type { GasRateDraft } from './gas-rate-draft';
@@ -25,10 +25,6 @@ interface VolumeEvaluation {
   errors: GasRateErrors;
 }
 
-function getErrorMessage(field: z.ZodSafeParseResult<string> | null): string | undefined {
-  return field?.error?.issues[0]?.message;
-}
-
 function evaluateTestDial({ dialVolumeFt3 }: GasRateDraft): VolumeEvaluation {
   if (dialVolumeFt3 === null) return { measured: null, errors: { dialVolumeFt3: 'Choose the test dial size' } };
   return { measured: { volume: Big(dialVolumeFt3), startReading: null, endReading: null, dialVolumeFt3 }, errors: {} };
@@ -38,7 +34,7 @@ function evaluateReadings({ measurement }: GasRateDraft): VolumeEvaluation {
   const start = startReadingSchema.safeParse(measurement.startReading);
   const end = endReadingSchema.safeParse(measurement.endReading);
   if (!start.success || !end.success) {
-    return { measured: null, errors: { startReading: getErrorMessage(start), endReading: getErrorMessage(end) } };
+    return { measured: null, errors: { startReading: getFieldError(start), endReading: getFieldError(end) } };
   }
 
   const volume = Big(end.data).minus(start.data);
@@ -58,10 +54,10 @@ export function evaluateDraft(draft: GasRateDraft): DraftEvaluation {
   if (!measured || !duration.success || !gasType || !cv?.success || expected?.success === false) {
     const errors = {
       ...volumeErrors,
-      durationSec: getErrorMessage(duration),
+      durationSec: getFieldError(duration),
       gasType: gasType ? undefined : 'Choose the gas type',
-      cvMJ: getErrorMessage(cv),
-      expectedKw: getErrorMessage(expected),
+      cvMJ: getFieldError(cv),
+      expectedKw: getFieldError(expected),
     };
     return { result: null, errors };
   }

@@ -40,3 +40,7 @@ export function createCvSchema(gasType: GasType): DecimalFieldSchema {
     `Calorific value must be between ${minCvMJ} and ${maxCvMJ}`,
   );
 }
+
+export function getFieldError(field: z.ZodSafeParseResult<string> | null): string | undefined {
+  return field?.error?.issues[0]?.message;
+}

@@ -8,7 +8,7 @@ const STORAGE_KEY = 'gasRateDraft';
 /** Null when none is stored, or the stored one is damaged. */
 export async function loadGasRateDraft(storage: SettingsStorage): Promise<GasRateDraft | null> {
   const draft = parseJson(await storage.getItem(STORAGE_KEY), gasRateDraftSchema);
-  // The app has been closed since it stored the draft.
+  // A restart counts as SCREEN_LEFT.
   return draft && { ...draft, measurement: reduceMeasurement(draft.measurement, { type: 'SCREEN_LEFT' }) };
 }
 

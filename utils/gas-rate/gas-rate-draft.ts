@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { gasTypeSchema, type GasType } from '@/utils/catalogue/boiler-model';
-import { timerDurationSecSchema, type Settings } from '@/utils/settings/settings';
+import { DEFAULT_SETTINGS, timerDurationSecSchema, type Settings } from '@/utils/settings/settings';
 import { draftBoilerSchema } from './draft-boiler';
 import { GAS_PROPERTIES } from './gas-properties';
 import { meterTypeSchema } from './gas-rate-test';
@@ -24,6 +24,8 @@ export const gasRateDraftSchema = z.object({
   isTestDial: z.boolean(),
   dialVolumeFt3: z.number().positive().nullable(),
   timerDurationSec: timerDurationSecSchema,
+  /** This and `isCvTyped` are false while the value is the default from Settings. */
+  isTimerChosen: z.boolean(),
   measurement: measurementSchema,
   /** Null until the engineer chooses, for a boiler whose fuel is unknown. */
   gasType: gasTypeSchema.nullable(),
@@ -63,6 +65,7 @@ export function createGasRateDraft(context: GasRateContext, settings: Settings, 
     isTestDial: false,
     dialVolumeFt3: null,
     timerDurationSec: settings.defaultDurationSec,
+    isTimerChosen: false,
     measurement: { ...EMPTY_MEASUREMENT, durationSec: String(settings.defaultDurationSec) },
     gasType,
     cvMJ: gasType ? getDefaultCv(gasType, settings) : '',
@@ -72,6 +75,9 @@ export function createGasRateDraft(context: GasRateContext, settings: Settings, 
     isExpectedGross: false,
   };
 }
+
+/** Its `measuredAtMs` is 0, so `resumeDraft` always replaces it. */
+export const BLANK_DRAFT = createGasRateDraft(NO_BOILER, DEFAULT_SETTINGS, 0);
 
 export function hasMeasurement({ measurement, isTestDial }: GasRateDraft): boolean {
   const { startReading, endReading, durationSec, startedAtMs } = measurement;

@@ -4,6 +4,8 @@ import { gasTypeSchema } from '@/utils/catalogue/boiler-model';
 export const meterTypeSchema = z.enum(['metric', 'imperial']);
 export type MeterType = z.infer<typeof meterTypeSchema>;
 
+export const TEST_DIAL_VOLUMES_FT3 = [0.5, 1, 2, 5];
+
 /** A gas rate with every input behind it. */
 const gasRateResultSchema = z.object({
   /** When it was measured, which can be long before it is saved. */

@@ -10,7 +10,7 @@ export const measurementSchema = z.object({
   /** Kept when a reading is retyped and the times are discarded, in case that only corrected a digit. */
   lastTimedDurationSec: z.string().nullable(),
   startedAtMs: z.number().nullable(),
-  /** When the countdown reaches zero. */
+  /** When the countdown reaches zero or, if its notification came late, when that appeared. */
   alertAtMs: z.number().nullable(),
   endedAtMs: z.number().nullable(),
   isStartPhotographed: z.boolean(),

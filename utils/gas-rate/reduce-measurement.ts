@@ -5,16 +5,24 @@ export type MeasurementEvent =
   | { type: 'START_TYPED' | 'END_TYPED' | 'DURATION_TYPED'; text: string }
   | { type: 'START_PHOTOGRAPHED' | 'END_PHOTOGRAPHED'; text: string; shutterAtMs: number }
   | { type: 'TIMER_STARTED'; nowMs: number; timerDurationSec: number }
-  /** The countdown is on screen, and `nowMs` is at or after zero. */
-  | { type: 'ZERO_SEEN'; nowMs: number }
+  /** The countdown reached zero on screen. */
+  | { type: 'ZERO_SEEN' }
+  /** The engineer returned after zero. `notifiedAtMs` is the time of the latest notification, if known. */
+  | { type: 'ZERO_MISSED'; notifiedAtMs: number | null }
   | { type: 'READING_NOW' | 'STOPWATCH_STARTED' | 'STOPWATCH_STOPPED'; nowMs: number }
-  | { type: 'READ_AT_ALERT' | 'END_CONFIRMED' | 'CANCELLED' | 'SCREEN_LEFT' | 'CLOCK_CHANGED' };
+  | { type: 'READ_AT_ALERT' | 'END_CONFIRMED' | 'DURATION_CLEARED' | 'CANCELLED' | 'SCREEN_LEFT' | 'CLOCK_CHANGED' };
 
 const MAX_ZERO_DELAY_MS = 1000;
 
 /** False when the countdown reached zero while the engineer was not looking. */
 export function isZeroOnTime(alertAtMs: number, seenAtMs: number): boolean {
   return seenAtMs - alertAtMs <= MAX_ZERO_DELAY_MS;
+}
+
+/** True when the meter has passed the start reading, so that a timer started at `nowMs` could not count from it. */
+export function isStartReadingExpired(state: Measurement, timerDurationSec: number, nowMs: number): boolean {
+  if (state.startedAtMs === null) return false;
+  return !state.isStartPhotographed || nowMs - state.startedAtMs >= timerDurationSec * 1000;
 }
 
 /** The meter never stops, so a reading is only as good as its time. Every rule on when a test starts and ends is here. */
@@ -25,12 +33,9 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
     case 'END_TYPED':
       return { ...(state.isEndPhotographed ? setEndTime(state, null) : state), endReading: event.text };
     case 'DURATION_TYPED':
-      // The start photo's shutter time is kept: a timer started later must still count from it.
-      return {
-        ...(state.isStartPhotographed ? setEndTime(state, null) : clearTimes(state)),
-        durationSec: event.text,
-        lastTimedDurationSec: null,
-      };
+      return { ...clearDuration(state), durationSec: event.text, lastTimedDurationSec: null };
+    case 'DURATION_CLEARED':
+      return clearDuration(state);
 
     case 'START_PHOTOGRAPHED':
       return {
@@ -59,13 +64,14 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
         alertAtMs,
       };
     }
-    case 'ZERO_SEEN': {
+    case 'ZERO_SEEN':
+      return state.phase === 'COUNTDOWN' ? { ...setEndTime(state, state.alertAtMs), phase: 'END_PROMPT' } : state;
+    case 'ZERO_MISSED':
       if (state.phase !== 'COUNTDOWN' || state.alertAtMs === null) return state;
-      const isOnTime = isZeroOnTime(state.alertAtMs, event.nowMs);
-      return { ...setEndTime(state, isOnTime ? state.alertAtMs : null), phase: 'END_PROMPT' };
-    }
+      // Android can deliver the notification late. An earlier time is the previous test's notification.
+      return { ...state, phase: 'END_PROMPT', alertAtMs: Math.max(state.alertAtMs, event.notifiedAtMs ?? 0) };
     case 'SCREEN_LEFT':
-      // With nothing typed yet, coming back to the prompt is a return after zero.
+      // Clears `endedAtMs` while `endReading` is empty, so that the prompt asks when the meter was read.
       return state.phase === 'END_PROMPT' && state.endReading === '' ? setEndTime(state, null) : state;
     case 'READ_AT_ALERT':
       return setEndTime(state, state.alertAtMs);
@@ -89,6 +95,11 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
 
 function clearTimes(state: Measurement): Measurement {
   return { ...EMPTY_MEASUREMENT, ...pick(state, ['startReading', 'endReading', 'lastTimedDurationSec']) };
+}
+
+/** A start photo's shutter time is kept: a timer started later must still count from it. */
+function clearDuration(state: Measurement): Measurement {
+  return state.isStartPhotographed ? setEndTime(state, null) : clearTimes(state);
 }
 
 function setEndTime(state: Measurement, endedAtMs: number | null): Measurement {

@@ -2,7 +2,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { hasMeasurement, hasSubject, type GasRateDraft } from './gas-rate-draft';
 import { isTestRunning } from './measurement';
 
-/** An older draft may be from the last address. */
+/** An older draft may belong to the previous job. */
 const MAX_RESUME_AGE_MS = 15 * 60 * 1000;
 
 const EXPECTED_RATE_FIELDS = ['expectedKw', 'expectedSource', 'isExpectedGross'] as const;
@@ -24,24 +24,27 @@ export function resumeDraft(storedDraft: GasRateDraft, newDraft: GasRateDraft): 
   const isSame = isSameBoiler(storedDraft, newDraft);
   if (hasMeasurement(storedDraft)) return isRecent && (isSame || !hasSubject(newDraft.subject)) ? storedDraft : null;
   if (!isRecent || !isSame) return newDraft;
+
+  // Settings may have changed the defaults meanwhile.
+  const hasDefaultCv = !storedDraft.isCvTyped && storedDraft.gasType === newDraft.gasType;
   return {
-    ...newDraft,
-    ...pick(storedDraft, EXPECTED_RATE_FIELDS),
-    ...(storedDraft.isCvTyped && pick(storedDraft, GAS_FIELDS)),
+    ...storedDraft,
+    ...(hasDefaultCv && pick(newDraft, ['cvMJ'])),
+    ...(!storedDraft.isTimerChosen && pick(newDraft, ['timerDurationSec'])),
+    ...(!storedDraft.isTimerChosen && !storedDraft.isTestDial && pick(newDraft, ['measurement'])),
   };
 }
 
-/** Gives the stored test to the boiler of `newDraft`, if it has one, with that boiler's gas and expected rate. */
+/** Gives the stored test to the boiler of `newDraft`, if it has one, with that boiler's expected rate. Its kW never changes. */
 export function moveMeasurement(storedDraft: GasRateDraft, newDraft: GasRateDraft): GasRateDraft {
   if (!hasSubject(newDraft.subject)) return storedDraft;
 
   const isSameModel = storedDraft.boiler === null || isEqual(storedDraft.boiler, newDraft.boiler);
   const isFromThisBadge = isSameModel && storedDraft.expectedSource !== 'CATALOGUE' && storedDraft.expectedKw !== '';
-  const hasOtherGas = newDraft.gasType !== null && newDraft.gasType !== storedDraft.gasType;
   return {
     ...storedDraft,
     ...pick(newDraft, ['subject', 'boiler']),
     ...(!isFromThisBadge && pick(newDraft, EXPECTED_RATE_FIELDS)),
-    ...(hasOtherGas && pick(newDraft, GAS_FIELDS)),
+    ...(storedDraft.gasType === null && pick(newDraft, GAS_FIELDS)),
   };
 }

@@ -4,6 +4,8 @@ export interface TimerAlerter {
   hasNotificationPermission: () => Promise<boolean>;
   /** Replaces any scheduled notification. It shows only while the app is in the background. */
   scheduleNotification: (alertAtMs: number) => Promise<void>;
+  /** When the latest notification really appeared, in epoch ms. Null when the system has no record of it. */
+  getNotificationTimeMs: () => Promise<number | null>;
   /** Removes the notification, whether scheduled or already shown. */
   cancelNotification: () => Promise<void>;
   playCountdownBeep: () => Promise<void>;

@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import type { GasType } from '@/utils/catalogue/boiler-model';
 import { calculateGasRate, type GasRateFigures } from '@/utils/gas-rate/calculate-gas-rate';
+import type { GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
+import { TEST_DIAL_VOLUMES_FT3 } from '@/utils/gas-rate/gas-rate-test';
 import type { TimerDurationSec } from '@/utils/settings/settings';
 import type { GuideTable } from './guide';
 
@@ -31,8 +33,13 @@ export const METRIC_TESTS: Record<TimerDurationSec, MeterTest> = {
 
 export const METER_TESTS: MeterTest[] = [
   ...Object.values(METRIC_TESTS),
-  ...[0.5, 1, 2, 5].map((dialVolumeFt3) => ({ label: `Imperial, ${dialVolumeFt3} ft³ dial`, dialVolumeFt3 })),
+  ...TEST_DIAL_VOLUMES_FT3.map((dialVolumeFt3) => ({ label: `Imperial, ${dialVolumeFt3} ft³ dial`, dialVolumeFt3 })),
 ];
+
+export function getMeterTest({ isTestDial, dialVolumeFt3, timerDurationSec }: GasRateDraft): MeterTest {
+  const dialTest = METER_TESTS.find((test) => 'dialVolumeFt3' in test && test.dialVolumeFt3 === dialVolumeFt3);
+  return isTestDial && dialTest ? dialTest : METRIC_TESTS[timerDurationSec];
+}
 
 interface Gas {
   gasType: GasType;

@@ -12,29 +12,37 @@ const RATIO_LIMITS = [
 ];
 
 /** A measurement in the wording that the screens and the job record share. */
-export interface Reading {
+export interface MeasurementDescription {
   label: string;
   /** With its unit. */
   value: string;
   flag: string | null;
 }
 
+/** No analyser shows ppm to three decimal places, so "1,200" is 1200. */
+function parseMeasurement({ value, unit }: ChecklistMeasurement): string | null {
+  return parseDecimal(unit === 'ppm' ? value.trim().replace(/^([1-9]\d?)[,. ](\d{3})$/, '$1$2') : value);
+}
+
 export function isInvalidMeasurement(measurement: ChecklistMeasurement): boolean {
-  return hasValue(measurement) && parseDecimal(measurement.value) === null;
+  return hasValue(measurement) && parseMeasurement(measurement) === null;
 }
 
 /** Null for a measurement with no general limit, which is not a pass: the boiler's manual has the limit. */
-export function getLimitFlag({ id, value }: ChecklistMeasurement): string | null {
-  const decimal = Big(parseDecimal(value) ?? 0);
+export function getLimitFlag(measurement: ChecklistMeasurement): string | null {
+  const { id } = measurement;
+  const decimal = Big(parseMeasurement(measurement) ?? 0);
   if (id === 'co' && decimal.gt(CO_LIMIT_PPM)) return `Above ${CO_LIMIT_PPM} ppm`;
   if (id === 'tightnessDrop' && decimal.gt(0)) return 'Check the permitted drop for this installation';
   return null;
 }
 
 /** CO ppm / (CO₂ % × 10,000), flagged before rounding. Null unless `measurements` has both as numbers. */
-export function calculateCombustionRatio(measurements: ChecklistMeasurement[]): Reading | null {
-  const findDecimal = (id: string): string | null =>
-    parseDecimal(measurements.find((measurement) => measurement.id === id)?.value ?? '');
+export function calculateCombustionRatio(measurements: ChecklistMeasurement[]): MeasurementDescription | null {
+  const findDecimal = (id: string): string | null => {
+    const measurement = measurements.find((candidate) => candidate.id === id);
+    return measurement ? parseMeasurement(measurement) : null;
+  };
   const coPpm = findDecimal('co');
   const co2Percent = findDecimal('co2');
   if (coPpm === null || co2Percent === null) return null;
@@ -50,14 +58,14 @@ export function calculateCombustionRatio(measurements: ChecklistMeasurement[]): 
   return { label, value, flag: exceededLimit?.flag ?? null };
 }
 
-function toReading(measurement: ChecklistMeasurement): Reading {
+function describeMeasurement(measurement: ChecklistMeasurement): MeasurementDescription {
   const { label, value, unit } = measurement;
-  const decimal = parseDecimal(value);
+  const decimal = parseMeasurement(measurement);
   if (decimal === null) return { label, value, flag: 'Not a number' };
   return { label, value: `${decimal} ${unit}`, flag: getLimitFlag(measurement) };
 }
 
 /** The measurements that were filled in, then the calculated ratio. */
-export function listReadings(measurements: ChecklistMeasurement[]): Reading[] {
-  return compact([...measurements.filter(hasValue).map(toReading), calculateCombustionRatio(measurements)]);
+export function listReadings(measurements: ChecklistMeasurement[]): MeasurementDescription[] {
+  return compact([...measurements.filter(hasValue).map(describeMeasurement), calculateCombustionRatio(measurements)]);
 }

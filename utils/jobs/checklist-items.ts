@@ -20,6 +20,11 @@ export const CHECKLIST_ITEMS = {
   visibleDamage: { text: 'No soot, scorching, corrosion or leaks', isSafetyItem: true },
   flueRoute: { text: 'Whole flue supported, and terminal correctly sited', isSafetyItem: true },
   gasPipework: { text: 'Gas pipework and emergency control valve in good order', isSafetyItem: true },
+  combustionAsFound: {
+    text: 'Combustion correct as found, before any work',
+    isSafetyItem: true,
+    measurements: COMBUSTION_MEASUREMENTS,
+  },
   gasType: { text: 'Gas supplied matches the data badge', isSafetyItem: true },
   wiring: { text: 'Wiring, earth and fuse rating correct', isSafetyItem: true },
   burner: { text: 'Burner, electrodes and heat exchanger serviced as the manual requires' },

@@ -10,9 +10,9 @@ interface ChecklistSection {
 /** Sections and items are in working order. */
 type ChecklistTemplate = ChecklistSection[];
 
-/** The Gas Safety (Installation and Use) Regulations 1998 require these checks after any work on an appliance. */
+/** The Gas Safety (Installation and Use) Regulations 1998 require all but combustion after any work on an appliance. */
 const REGULATION_26_9_SECTION: ChecklistSection = {
-  title: 'Regulation 26(9) checks',
+  title: 'Regulation 26(9) checks and combustion',
   itemIds: [
     'flue',
     'airSupply',
@@ -28,23 +28,32 @@ const CHECKLIST_TEMPLATES: Record<JobType, ChecklistTemplate> = {
   service: [
     {
       title: 'Inspection',
-      itemIds: ['customerConcerns', 'location', 'visibleDamage', 'flueRoute', 'gasPipework', 'dischargePipes'],
+      itemIds: [
+        'customerConcerns',
+        'location',
+        'visibleDamage',
+        'flueRoute',
+        'gasPipework',
+        'dischargePipes',
+        'combustionAsFound',
+      ],
     },
     {
       title: 'With power and gas isolated',
-      itemIds: ['wiring', 'burner', 'condensateTrap', 'expansionVessel', 'waterTreatment'],
+      itemIds: ['wiring', 'burner', 'seals', 'condensateTrap', 'expansionVessel', 'waterTreatment'],
     },
-    { title: 'Reassembly', itemIds: ['systemPressure', 'tightness', 'seals'] },
+    { title: 'Reassembly', itemIds: ['systemPressure', 'tightness'] },
     REGULATION_26_9_SECTION,
     { title: 'Handover', itemIds: ['heating', 'hotWater', 'serviceLog', 'customerInformed'] },
   ],
   commission: [
     {
       title: 'Installation',
-      itemIds: ['gasType', 'location', 'flueRoute', 'dischargePipes', 'condensateTrap', 'wiring', 'polarity'],
+      itemIds: ['gasType', 'location', 'flueRoute', 'dischargePipes', 'condensateTrap'],
     },
     { title: 'System water', itemIds: ['flush', 'waterTreatment', 'systemPressure'] },
     { title: 'Before lighting', itemIds: ['gasPipework', 'tightness', 'purge', 'seals'] },
+    { title: 'Electrical checks', itemIds: ['wiring', 'earthContinuity', 'shortCircuit', 'polarity'] },
     REGULATION_26_9_SECTION,
     { title: 'Performance', itemIds: ['heating', 'hotWater'] },
     { title: 'Handover', itemIds: ['demonstration', 'benchmark', 'notification', 'customerInformed'] },

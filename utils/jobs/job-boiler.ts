@@ -2,6 +2,7 @@ import type { BoilerModel } from '@/utils/catalogue/boiler-model';
 import { formatBoilerName } from '@/utils/catalogue/describe-boiler';
 import type { AgeEvidence } from '@/utils/manufacture-date/get-boiler-age';
 import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
+import { hasFuelConflict } from '@/utils/scan/has-fuel-conflict';
 import { EMPTY_BADGE_READING, type ScanRecord } from '@/utils/scan/scan-record';
 import { boilerSnapshotSchema, type BoilerSnapshot, type Job } from './job';
 
@@ -15,6 +16,10 @@ export type JobBoiler = Pick<Job, 'boilerModelId' | 'scanRecordId' | 'boiler' | 
 
 function createBoilerSnapshot({ boilerModel, scanRecord }: BoilerSource): BoilerSnapshot | null {
   const { manufacturer, model, gcNumber } = scanRecord ?? EMPTY_BADGE_READING;
+  // Each gas has its own GC number, so the catalogue's would be wrong too.
+  if (boilerModel && hasFuelConflict(boilerModel, scanRecord)) {
+    return boilerSnapshotSchema.parse({ ...boilerModel, gcNumber, fuel: null });
+  }
   if (boilerModel) return boilerSnapshotSchema.parse({ ...boilerModel, gcNumber: boilerModel.gcNumber ?? gcNumber });
   if (!manufacturer && !model && !gcNumber) return null;
   return { manufacturer, model, gcNumber, fuel: null, boilerType: null, yearFrom: null, yearTo: null, fdRuleId: null };
@@ -62,6 +67,12 @@ export function mergeJobBoilers(current: JobBoiler, incoming: JobBoiler): JobBoi
     serial: current.serial || incoming.serial,
     fdCode: current.fdCode || incoming.fdCode,
   };
+}
+
+/** The job keeps its serial number and FD code, unless `incoming` has one of its own. */
+export function replaceJobBoiler(current: JobBoiler, incoming: JobBoiler): JobBoiler {
+  const { serial, fdCode } = incoming.serial || incoming.fdCode ? incoming : current;
+  return { ...incoming, serial, fdCode };
 }
 
 export function getAgeEvidence({ boiler, boilerModelId, serial, fdCode }: JobBoiler): AgeEvidence {

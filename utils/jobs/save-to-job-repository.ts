@@ -2,7 +2,7 @@ import type { GasRateResult, GasRateTest } from '@/utils/gas-rate/gas-rate-test'
 import { saveScanRecord } from '@/utils/scan/scan-record-repository';
 import { createChecklist } from './checklist-templates';
 import type { FullJob, Job } from './job';
-import { isDifferentBoiler, mergeJobBoilers, toJobBoiler, type BoilerSource } from './job-boiler';
+import { isDifferentBoiler, mergeJobBoilers, replaceJobBoiler, toJobBoiler, type BoilerSource } from './job-boiler';
 import { insertFullJobs } from './job-repository';
 import { toTestRow } from './job-rows';
 import { changeOpenJob, type JobServices, type JobWriteResult } from './open-job-repository';
@@ -68,7 +68,7 @@ export function saveToJob(services: JobServices, request: SaveToJobRequest): Pro
       await transaction.insertInto('gasRateTests').values(testRow).execute();
     }
     return saveJob({
-      ...(isDifferent ? incomingBoiler : mergeJobBoilers(job, incomingBoiler)),
+      ...(isDifferent ? replaceJobBoiler(job, incomingBoiler) : mergeJobBoilers(job, incomingBoiler)),
       status: gasRateResult ? 'in_progress' : job.status,
     });
   });

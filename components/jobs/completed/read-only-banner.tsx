@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -12,17 +12,13 @@ export function ReadOnlyBanner({ jobId }: { jobId: string }): ReactElement {
   useAnnouncement('Job completed');
   return (
     <View style={layoutStyles.wrappingRow}>
-      <View style={[layoutStyles.row, styles.cell]}>
+      <View style={[layoutStyles.row, layoutStyles.grow]}>
         <Icon name="lock-outline" />
         <AppText variant="strong" style={layoutStyles.shrink}>
           Completed – read-only
         </AppText>
       </View>
-      <Button label="Reopen" style={styles.cell} isBusy={isPending} onPress={() => reopenJob()} />
+      <Button label="Reopen" style={layoutStyles.grow} isBusy={isPending} onPress={() => reopenJob()} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1, maxWidth: '100%' },
-});

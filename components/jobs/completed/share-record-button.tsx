@@ -21,7 +21,6 @@ export function ShareRecordButton({ job }: { job: FullJob }): ReactElement {
       icon="share-variant"
       label="Share record"
       isBusy={shareMutation.isPending}
-
       onPress={shareRecord}
     />
   );

@@ -44,7 +44,6 @@ export function CompleteJobButton({ jobId, form, onShowItem }: CompleteJobButton
         icon="check-bold"
         label="Complete"
         isBusy={isPending}
-
         onPress={() => void completeJob(null)}
       />
       {result?.kind === 'INVALID_MEASUREMENT' && (

@@ -2,9 +2,10 @@ import { compact } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FD_CODE_FIELD_PROPS, SERIAL_FIELD_PROPS } from '@/components/age/age-field-props';
 import { BoilerAgeResult } from '@/components/age/boiler-age-result';
+import { navigateToBoiler, navigateToScanResult } from '@/components/navigation';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -46,31 +47,36 @@ export function JobBoilerCard({ job, form }: { job: Job; form: JobForm }): React
 }
 
 function BoilerButtons({ job }: { job: Job }): ReactElement {
-  const { id, boiler, boilerModelId } = job;
+  const { id, boiler, boilerModelId, scanRecordId } = job;
   return (
     <View style={layoutStyles.wrappingRow}>
       {boilerModelId !== null && (
         <Button
           icon="book-open-variant"
           label="Manuals"
-          style={styles.button}
-          onPress={() => router.push({ pathname: '/boilers/[id]', params: { id: boilerModelId } })}
+          style={layoutStyles.grow}
+          onPress={() => navigateToBoiler(boilerModelId)}
+        />
+      )}
+      {boiler && boilerModelId === null && (
+        <Button
+          icon="pencil-outline"
+          label="Edit"
+          aria-label="Edit boiler details"
+          style={layoutStyles.grow}
+          onPress={() => navigateToScanResult(scanRecordId ?? undefined)}
         />
       )}
       {!boiler && (
-        <Button icon="line-scan" label="Scan badge" style={styles.button} onPress={() => router.push('/scan')} />
+        <Button icon="line-scan" label="Scan badge" style={layoutStyles.grow} onPress={() => router.push('/scan')} />
       )}
       <Button
         icon={boiler ? 'swap-horizontal' : 'magnify'}
         label={boiler ? 'Change' : 'Search'}
         aria-label={boiler ? 'Change boiler' : 'Search for the boiler'}
-        style={styles.button}
+        style={layoutStyles.grow}
         onPress={() => router.push({ pathname: '/jobs/[id]/boiler', params: { id } })}
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -15,6 +15,7 @@ import { Checklist } from './checklist';
 import { CompleteJobButton } from './complete-job-button';
 import { GasRateTestsSection } from './gas-rate-tests-section';
 import { JobBoilerCard } from './job-boiler-card';
+import { JobGuideLink } from './job-guide-link';
 import { JobTypeChoices } from './job-type-choices';
 import { ProgressBadge } from './progress-badge';
 
@@ -51,6 +52,7 @@ export function JobEditor({ job }: { job: FullJob }): ReactElement {
           isWrapping
         />
         <JobBoilerCard job={job} form={form} />
+        <JobGuideLink jobType={job.type} />
         <Checklist job={job} control={control} registerItem={registerItem} />
         <GasRateTestsSection job={job} />
         <FormTextField

@@ -12,7 +12,7 @@ export function LatestGasRate({ job }: { job: FullJob }): ReactElement {
   return (
     <>
       <ReadingLine label="Latest test" value={`${formatKw(test.netKw)} net`} flag={null} />
-      {listGasRateFlags(test).map((flag) => (
+      {listGasRateFlags(test, job.boiler?.fuel).map((flag) => (
         <Notice key={flag.message} {...flag} />
       ))}
     </>

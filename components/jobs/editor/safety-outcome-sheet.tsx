@@ -13,7 +13,7 @@ import {
 import { formatCount } from '@/utils/text/format-count';
 
 const UNSAFE_REMINDERS: Record<UnsafeOutcome['classification'], string> = {
-  at_risk: 'Issue a warning notice as well: the job record is not one.',
+  at_risk: 'Issue a warning notice as well: the job record is not one. The boiler normally gets a label too.',
   immediately_dangerous:
     'Label the boiler and issue a warning notice as well. If permission is refused, call the gas emergency service.',
 };
@@ -24,7 +24,6 @@ interface SafetyOutcomeSheetProps {
   onDismiss: () => void;
 }
 
-/** Each button appears where another was just tapped, and a bounced finger must not choose a safety outcome. */
 export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: SafetyOutcomeSheetProps): ReactElement {
   const [unsafeClassification, setUnsafeClassification] = useState<UnsafeOutcome['classification'] | null>(null);
 
@@ -40,7 +39,6 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           <Button
             key={action}
             label={SAFETY_ACTION_LABELS[action]}
-
             onPress={() => onSubmit({ classification: unsafeClassification, action })}
           />
         ))}
@@ -58,7 +56,6 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           key={classification}
           icon="shield-check-outline"
           label={CLASSIFICATION_LABELS[classification]}
-
           onPress={() => onSubmit({ classification, action: null })}
         />
       ))}
@@ -68,7 +65,6 @@ export function SafetyOutcomeSheet({ failedEntries, onSubmit, onDismiss }: Safet
           variant="destructive"
           icon="alert-octagon"
           label={CLASSIFICATION_LABELS[classification]}
-
           onPress={() => setUnsafeClassification(classification)}
         />
       ))}

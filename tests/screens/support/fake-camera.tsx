@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 // Stands in for expo-camera, whose native view Jest cannot run.
 
+export const PermissionStatus = { UNDETERMINED: 'undetermined' };
+
 export const fakeCamera = { isGranted: true, isPresent: true };
 
 export function useCameraPermissions() {

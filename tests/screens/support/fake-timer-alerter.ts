@@ -6,6 +6,7 @@ export function createFakeTimerAlerter() {
     prepareAlerts: jest.fn(async () => {}),
     hasNotificationPermission: jest.fn(async () => true),
     scheduleNotification: async (alertAtMs) => void (alerter.notificationAtMs = alertAtMs),
+    getNotificationTimeMs: jest.fn(async () => null),
     cancelNotification: async () => void (alerter.notificationAtMs = null),
     playCountdownBeep: jest.fn(async () => {}),
     playEndAlert: jest.fn(async () => {}),

@@ -43,6 +43,11 @@ export async function typeText(label, text) {
   await settleApp();
 }
 
+export async function typeReadings(startReading, endReading) {
+  await typeText('Start reading', startReading);
+  await typeText('End reading', endReading);
+}
+
 export async function setAppState(state) {
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
   await settleApp();

@@ -3,13 +3,13 @@ import { createCatalogueDatabase } from '@/tests/support/create-catalogue-databa
 import { matchBoiler } from '@/utils/catalogue/match-boiler';
 import { parseBarcodePayload } from '@/utils/catalogue/parse-barcode-payload';
 
-test('reads the make and FD code from a Worcester serial number', () => {
+test('reads the make from a Worcester serial number', () => {
   expect(parseBarcodePayload('5140-860-002553-7700000001')).toEqual({
     manufacturer: 'Worcester Bosch',
     model: null,
     gcNumber: null,
     serial: '5140-860-002553-7700000001',
-    fdCode: '860',
+    fdCode: null,
     rawText: '5140-860-002553-7700000001',
   });
 });
@@ -145,4 +145,8 @@ describe('with matchBoiler', () => {
       expect(await matchBoiler(database, parseBarcodePayload(payload))).toEqual({ kind: 'NONE' });
     },
   );
+});
+
+test.each(['1', 'a-', 'sn ', '%41', '(01)'])('finds no GC number in 100,000 repeats of %p', (text) => {
+  expect(parseBarcodePayload(text.repeat(100_000)).gcNumber).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { clearCatalogue } from '@/utils/catalogue/catalogue-repository';
-import { attachPdf, detachPdf, listAttachablePdfs } from '@/utils/documents/added-pdfs';
+import { attachPdf, listAttachablePdfs } from '@/utils/documents/added-pdfs';
+import { detachDocument } from '@/utils/documents/delete-documents';
 import { listModelDocuments } from '@/utils/documents/library-repository';
 import { createTestLibrary } from './create-test-library';
 
@@ -69,7 +70,7 @@ describe('when a PDF on two models is detached from one', () => {
   beforeEach(async () => {
     await library.addPickedFile({ id: 'added', boilerModelId: 'Combi 24', content: '%PDF-added' });
     await attachPdf(library.database, 'added', 'Combi 30');
-    await detachPdf(library, (await listModelDocuments(library.database, 'Combi 24'))[0]);
+    await detachDocument(library, (await listModelDocuments(library.database, 'Combi 24'))[0]);
   });
 
   test('only the other lists it', async () => {
@@ -84,7 +85,7 @@ describe('when a PDF on two models is detached from one', () => {
 test('detaching a PDF from its last model deletes the file', async () => {
   await library.addPickedFile({ id: 'added' });
 
-  await detachPdf(library, await library.getDocument('added'));
+  await detachDocument(library, await library.getDocument('added'));
 
   expect(library.fileStore.files.size).toBe(0);
 });

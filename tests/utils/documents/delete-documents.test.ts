@@ -1,8 +1,8 @@
-import { deleteAllDocuments, deleteDocument } from '@/utils/documents/delete-documents';
+import { deleteAllDocuments, deleteDocument, detachDocument } from '@/utils/documents/delete-documents';
 import { getDownloadsOverview } from '@/utils/documents/downloads-overview';
 import { createTestLibrary } from './create-test-library';
 
-test('a deleted download can be downloaded again', async () => {
+test('a deleted download returns to downloadState none', async () => {
   const library = await createTestLibrary();
   await library.downloadManuals('manual');
 
@@ -22,6 +22,39 @@ test.each([
   await deleteDocument(library, await library.getDocument(deletedId));
 
   expect(await library.readDocument(keptId)).toBe('%PDF-same');
+});
+
+describe('detachDocument with one downloaded file on two models', () => {
+  let library;
+  beforeEach(async () => {
+    library = await createTestLibrary([
+      { id: 'first', boilerModelId: 'Combi 24', content: '%PDF-same' },
+      { id: 'second', boilerModelId: 'Combi 30', content: '%PDF-same' },
+    ]);
+    await library.downloadManuals('first');
+    await detachDocument(library, await library.getDocument('first'));
+    await library.processDownloads();
+  });
+
+  test('returns the document to downloadState none', async () => {
+    expect(await library.getDocument('first')).toMatchObject({ downloadState: 'none', storedHash: null });
+  });
+
+  test('keeps the other document readable', async () => {
+    expect(await library.readDocument('second')).toBe('%PDF-same');
+  });
+
+  test('a new request restores the document with no download', async () => {
+    await library.enqueueManuals('first');
+
+    expect(await library.readDocument('first')).toBe('%PDF-same');
+  });
+
+  test('deletes the file with its last document', async () => {
+    await detachDocument(library, await library.getDocument('second'));
+
+    expect(library.fileStore.files.size).toBe(0);
+  });
 });
 
 describe('deleteAllDocuments with a ready, an added, an active and a queued document', () => {

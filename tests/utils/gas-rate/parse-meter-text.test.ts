@@ -56,3 +56,7 @@ test('returns null or digits for any text', () => {
 
   fc.assert(fc.property(lines, (textLines) => /^\d+(\.\d+)?$/.test(parseMeterText(textLines, '48.104') ?? '0')));
 });
+
+test.each(['1', '1 ', '1.', 'm³'])('finds no reading in a megabyte of %p', (text) => {
+  expect(parseMeterText([buildLine(text.repeat(500_000), 0, 0)], null)).toBeNull();
+});

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { EMPTY_MEASUREMENT } from '@/utils/gas-rate/measurement';
-import { reduceMeasurement } from '@/utils/gas-rate/reduce-measurement';
+import { isStartReadingExpired, reduceMeasurement } from '@/utils/gas-rate/reduce-measurement';
 
 const START_TYPED = { type: 'START_TYPED', text: '48.104' };
 const START_PHOTO = { type: 'START_PHOTOGRAPHED', text: '48.104', shutterAtMs: 2000 };
 const TIMER_STARTED = { type: 'TIMER_STARTED', nowMs: 10_000, timerDurationSec: 60 };
-const ZERO_ON_SCREEN = { type: 'ZERO_SEEN', nowMs: 70_050 };
-const LATE_RETURN = { type: 'ZERO_SEEN', nowMs: 78_000 };
+const ZERO_ON_SCREEN = { type: 'ZERO_SEEN' };
+const LATE_RETURN = { type: 'ZERO_MISSED', notifiedAtMs: null };
 const END_PHOTO = { type: 'END_PHOTOGRAPHED', text: '48.156', shutterAtMs: 74_300 };
 
 function applyEvents(...events) {
@@ -139,4 +139,30 @@ test('after any events, a timed duration is endedAtMs − startedAtMs', () => {
     }),
     { numRuns: 2000 },
   );
+});
+
+test.each([
+  ['came 8 s late', 78_000, '68'],
+  ["is the previous test's", 5000, '60'],
+])(
+  '"I read it at the alert", when the notification %s, gives the time to the real alert',
+  (_case, notifiedAtMs, expectedDurationSec) => {
+    const state = applyEvents(
+      START_TYPED,
+      TIMER_STARTED,
+      { type: 'ZERO_MISSED', notifiedAtMs },
+      { type: 'READ_AT_ALERT' },
+    );
+
+    expect(state.durationSec).toBe(expectedDurationSec);
+  },
+);
+
+test.each([
+  ['a newly typed reading', [START_TYPED], 500_000, false],
+  ['a typed reading that a timer has used', [START_TYPED, TIMER_STARTED], 11_000, true],
+  ['a photo taken 59 s ago', [START_PHOTO], 61_000, false],
+  ['a photo taken 60 s ago', [START_PHOTO], 62_000, true],
+])('isStartReadingExpired for %s, with a 60 s timer', (_case, events, nowMs, isExpired) => {
+  expect(isStartReadingExpired(applyEvents(...events), 60, nowMs)).toBe(isExpired);
 });

@@ -35,6 +35,14 @@ describe('resumeDraft with no stored readings', () => {
     expect(resumeDraft(buildGasRateDraft({}, TYPED_RATE), buildGasRateDraft()).expectedKw).toBe('25.5');
   });
 
+  test.each([
+    { gasType: 'LPG', cvMJ: '95.65' },
+    { meterType: 'imperial', isTestDial: true, dialVolumeFt3: 2 },
+    { timerDurationSec: 120, isTimerChosen: true },
+  ])('keeps the choices %j', (choices) => {
+    expect(resumeDraft(buildGasRateDraft({}, choices), buildGasRateDraft())).toMatchObject(choices);
+  });
+
   test('takes the current default calorific value', () => {
     expect(resumeDraft(buildGasRateDraft({}, TYPED_RATE), buildGasRateDraft({}, { cvMJ: '40' })).cvMJ).toBe('40');
   });
@@ -57,9 +65,9 @@ describe('moveMeasurement', () => {
     expect(moveMeasurement(storedDraft, buildGasRateDraft({}, SECOND_BOILER)).expectedKw).toBe('');
   });
 
-  test("takes the new boiler's gas", () => {
+  test('keeps the gas that the test was rated with', () => {
     const lpgDraft = buildGasRateDraft({}, { ...SECOND_BOILER, gasType: 'LPG', cvMJ: '95.65' });
 
-    expect(moveMeasurement(storedDraft, lpgDraft)).toMatchObject({ gasType: 'LPG', cvMJ: '95.65' });
+    expect(moveMeasurement(storedDraft, lpgDraft)).toMatchObject({ gasType: 'natural gas', cvMJ: '38.76' });
   });
 });

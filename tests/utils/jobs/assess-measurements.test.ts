@@ -45,3 +45,9 @@ test('listReadings never throws', () => {
     }),
   );
 });
+
+test.each(['1,200', '1 200', '1.200'])('reads CO typed as %s as 1200 ppm', (co) => {
+  expect(listReadings(buildCombustionMeasurements(co, ''))).toEqual([
+    { label: 'CO', value: '1200 ppm', flag: 'Above 350 ppm' },
+  ]);
+});

@@ -123,3 +123,9 @@ test.each([
 ])('the file name for the address %p is %p', async (addressLabel, expectedFileName) => {
   expect(getRecordFileName(await buildJob({ fields: { addressLabel } }))).toBe(expectedFileName);
 });
+
+test("warns when a test's gas is not the boiler's", async () => {
+  const job = await buildJob({ gasRateResult: { ...GAS_RATE_RESULT, gasType: 'LPG' } });
+
+  expect(renderText(job)).toContain('Rated as LPG, but this model is listed for natural gas');
+});

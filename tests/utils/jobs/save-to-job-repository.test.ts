@@ -48,6 +48,15 @@ describe('startJob', () => {
 
     expect(job.boiler.gcNumber).toBe('41-999-07');
   });
+
+  test("drops the catalogue's fuel and GC number when the badge is set for another gas", async () => {
+    const job = await storeOpenJob(services, {
+      boilerModel: buildBoilerModel({ fuel: 'natural gas', gcNumber: '47-999-01' }),
+      scanRecord: buildScanRecord({ gcNumber: '47-999-02', rawText: 'Set for G31 37 mbar' }),
+    });
+
+    expect(job.boiler).toMatchObject({ fuel: null, gcNumber: '47-999-02' });
+  });
 });
 
 describe('saveToJob', () => {
@@ -59,9 +68,8 @@ describe('saveToJob', () => {
 
   test('keeps tests in the order saved when the clock is put back', async () => {
     const job = await storeOpenJob(services, { gasRateResult: GAS_RATE_RESULT });
-    services.clock.nowMs -= 3_600_000;
 
-    await saveInput(job, { gasRateResult: { ...GAS_RATE_RESULT, netKw: 20 } });
+    await saveInput(job, { gasRateResult: { ...GAS_RATE_RESULT, netKw: 20, createdAt: '2020-01-01T00:00:00.000Z' } });
 
     expect((await findFullJob(services.database, job.id)).gasRateTests).toMatchObject([
       { netKw: 17.46 },
@@ -113,11 +121,11 @@ describe('saveToJob', () => {
     expect(await findFullJob(services.database, job.id)).toEqual(job);
   });
 
-  test("canReplaceBoiler replaces the boiler and clears the old one's serial number", async () => {
+  test('canReplaceBoiler replaces the model and keeps the typed serial number', async () => {
     const job = await storeOpenJob(services, { fields: { serial: 'AB1' } });
 
     const result = await saveInput(job, { boilerModel: OTHER_MODEL, canReplaceBoiler: true });
 
-    expect(result.job).toMatchObject({ boiler: { model: 'System 18' }, serial: '' });
+    expect(result.job).toMatchObject({ boiler: { model: 'System 18' }, serial: 'AB1' });
   });
 });

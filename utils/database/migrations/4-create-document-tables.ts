@@ -4,8 +4,9 @@ const selectCatalogueDocuments = `
     stored.content_hash, coalesce(stored.last_page, 1)
   FROM documents AS document
   JOIN boiler_models AS model ON model.id = document.boiler_model_id
-  LEFT JOIN document_downloads AS download ON download.content_hash = document.content_hash
-  LEFT JOIN document_copies AS copy ON copy.document_id = document.id
+  LEFT JOIN detached_documents AS detached ON detached.document_id = document.id
+  LEFT JOIN document_downloads AS download ON download.content_hash = document.content_hash AND detached.document_id IS NULL
+  LEFT JOIN document_copies AS copy ON copy.document_id = document.id AND detached.document_id IS NULL
   LEFT JOIN document_downloads AS stored ON stored.download_state = 'ready'
     AND stored.content_hash = iif(download.download_state = 'ready', document.content_hash, copy.content_hash)`;
 
@@ -43,6 +44,10 @@ export const createDocumentTables = [
     content_hash TEXT NOT NULL REFERENCES document_downloads ON DELETE CASCADE
   )`,
   `CREATE INDEX document_copies_content_hash ON document_copies (content_hash)`,
+  `CREATE TABLE detached_documents (
+    document_id TEXT PRIMARY KEY,
+    content_hash TEXT NOT NULL REFERENCES document_downloads ON DELETE CASCADE
+  )`,
   `CREATE TABLE user_documents (
     id TEXT PRIMARY KEY,
     content_hash TEXT NOT NULL UNIQUE,

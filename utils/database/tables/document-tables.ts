@@ -29,6 +29,8 @@ export interface DocumentTables {
   documentDownloads: DocumentDownloadRow;
   /** The file last downloaded for each document. After a sync changes the document's contentHash, it is the old copy. */
   documentCopies: { documentId: string; contentHash: string };
+  /** Documents that the engineer removed from their model, while other models keep the file. */
+  detachedDocuments: { documentId: string; contentHash: string };
   /** The PDFs added from the phone's files. */
   userDocuments: UserDocumentRow;
   userDocumentLinks: { userDocumentId: string; boilerModelId: string };

@@ -1,4 +1,4 @@
-import { listReadings, type Reading } from '@/utils/jobs/assess-measurements';
+import { listReadings, type MeasurementDescription } from '@/utils/jobs/assess-measurements';
 import { groupBySection, isFailed, type ChecklistEntry } from '@/utils/jobs/checklist-entry';
 import { formatResultTotals, formatSafetyOutcome, RESULT_LABELS } from '@/utils/jobs/describe-job';
 import { isUnsafe, type FullJob, type SafetyOutcome } from '@/utils/jobs/job';
@@ -26,7 +26,7 @@ export function renderSummary({ entries, safetyOutcome }: FullJob): Markup {
   </section>`;
 }
 
-function renderReading({ label, value, flag }: Reading): Markup {
+function renderReading({ label, value, flag }: MeasurementDescription): Markup {
   return buildMarkup`<p>${label} <strong>${value}</strong></p>${flag && buildMarkup`<p class="flag">▲ ${flag}</p>`}`;
 }
 

@@ -1,10 +1,11 @@
 import { formatKw, listGasRateFacts, listGasRateFlags } from '@/utils/gas-rate/describe-gas-rate';
 import type { GasRateTest } from '@/utils/gas-rate/gas-rate-test';
+import type { FullJob } from '@/utils/jobs/job';
 import { formatDateTime } from '@/utils/text/format-date';
 import { buildMarkup, type Markup } from './markup';
 
-function renderTest(test: GasRateTest): Markup {
-  const flags = listGasRateFlags(test).map(({ tone, message }) =>
+function renderTest(test: GasRateTest, boiler: FullJob['boiler']): Markup {
+  const flags = listGasRateFlags(test, boiler?.fuel).map(({ tone, message }) =>
     tone === 'warning' ? buildMarkup`<p class="flag">▲ ${message}</p>` : buildMarkup`<p>${message}</p>`,
   );
   const figures = listGasRateFacts(test).map(
@@ -17,6 +18,7 @@ function renderTest(test: GasRateTest): Markup {
   </div>`;
 }
 
-export function renderGasRateTests(tests: GasRateTest[]): Markup | null {
-  return tests.length === 0 ? null : buildMarkup`<section><h2>Gas rate</h2>${tests.map(renderTest)}</section>`;
+export function renderGasRateTests({ gasRateTests, boiler }: FullJob): Markup | null {
+  if (gasRateTests.length === 0) return null;
+  return buildMarkup`<section><h2>Gas rate</h2>${gasRateTests.map((test) => renderTest(test, boiler))}</section>`;
 }

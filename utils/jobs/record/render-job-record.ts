@@ -66,7 +66,7 @@ export function renderJobRecord(job: FullJob, engineerDetails: EngineerDetails):
         ${renderSummary(job)}
         ${renderJobAndBoiler(job, engineer)}
         ${renderChecklist(job.entries)}
-        ${renderGasRateTests(job.gasRateTests)}
+        ${renderGasRateTests(job)}
         ${notes && buildMarkup`<section><h2>Notes</h2><p class="typed">${notes}</p></section>`}
         ${renderSignatures()}
       </body>

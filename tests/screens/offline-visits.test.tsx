@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from './support/create-test-services';
+import { renderApp } from './support/render-app';
+import { advanceTime, tapControl, tapControls, typeReadings, typeText } from './support/user-actions';
+
+async function launchOffline(route) {
+  const services = await createTestServices();
+  services.network.setSwitch('offline', true);
+  return renderApp(route, services);
+}
+
+async function completeAndShareJob({ fileExporter }) {
+  await tapControls('Complete', 'Mark the rest N/A', 'Share record', 'Share without details');
+  return fileExporter.sharedFiles.at(-1).content;
+}
+
+test('a breakdown on a boiler that the catalogue lacks ends in a record with its gas rate', async () => {
+  const services = await launchOffline('/scan-result');
+  await typeText('Manufacturer', 'Oldmake');
+  await typeText('Model', 'Ember 18');
+  await tapControls('Gas Rate', 'Natural gas');
+  await typeReadings('100.000', '100.030');
+  await tapControls('Save to job', 'New job', 'Fault');
+
+  expect(await completeAndShareJob(services)).toMatch(/Fault.*Oldmake Ember 18.*17\.46 kW/s);
+});
+
+test('an LPG commission on an imperial meter, killed during the stopwatch, ends in a record with its gas rate', async () => {
+  const services = await launchOffline('/gas-rate');
+  await tapControls('LPG', 'Imperial ft³', 'Test dial', '1 ft³', 'Start stopwatch');
+  screen.unmount();
+  await advanceTime(100_000);
+  await renderApp('/', services);
+  await tapControl('Stop');
+  await tapControls('Save to job', 'New job', 'Commission');
+
+  expect(await completeAndShareJob(services)).toMatch(/Commission.*24\.85 kW.*95\.65 MJ/s);
+});
