@@ -2,3 +2,4 @@
 
 export const CATALOGUE_KEY = 'catalogue';
 export const DOCUMENTS_KEY = 'documents';
+export const SCAN_RECORDS_KEY = 'scanRecords';

@@ -2,7 +2,11 @@ const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require('expo/config-plugins');
 
-/** Android 11 and earlier read backup_rules; later versions read data_extraction_rules. */
+/**
+ * Android 11 and earlier read backup_rules; later versions read data_extraction_rules.
+ * @param {string[]} directories
+ * @returns {Record<string, object>}
+ */
 function buildRulesByResourceName(directories) {
   const rules = { exclude: directories.map((directory) => ({ $: { domain: 'file', path: directory } })) };
   return {
@@ -12,6 +16,7 @@ function buildRulesByResourceName(directories) {
   };
 }
 
+/** @type {import('expo/config-plugins').ConfigPlugin<string[]>} */
 function withRuleFiles(config, directories) {
   return withDangerousMod(config, [
     'android',
@@ -29,6 +34,7 @@ function withRuleFiles(config, directories) {
 /**
  * Keeps `directories`, which are relative to the app's documents directory, out of Android's cloud backup.
  * Android backs up nothing for an app above 25 MB, so a few manuals would end the backup of the jobs.
+ * @type {import('expo/config-plugins').ConfigPlugin<{ directories: string[] }>}
  */
 module.exports = function withBackupExclusions(config, { directories }) {
   return withAndroidManifest(withRuleFiles(config, directories), (modConfig) => {

@@ -1,12 +1,12 @@
 import type { ComponentType } from 'react';
 import type { ApiClient } from './api/api-client';
-import type { TextLine } from './badge/text-line';
 import type { AppDatabase } from './database/app-database';
 import type { FileStore } from './documents/file-store';
 import type { PdfViewProps } from './documents/pdf-view-props';
 import type { FileExporter } from './files/file-exporter';
 import type { FilePicker } from './files/file-picker';
 import type { TimerAlerter } from './gas-rate/timer-alerter';
+import type { TextLine } from './ocr/text-line';
 import type { ImageProcessor } from './photos/image-processor';
 import type { SettingsStorage } from './settings/settings-storage';
 
@@ -28,7 +28,7 @@ export interface Clock {
   getMonotonicMs: () => number;
 }
 
-/** Everything outside the app's own code. An entry point builds it, and hooks reach it through useServices(). */
+/** The database, the network and the native modules, except the camera. Hooks reach them through useServices(). */
 export interface Services {
   database: AppDatabase;
   /** Null in a build with no API address, which works as an offline app. */

@@ -5,12 +5,8 @@ import { useFdRules } from '@/hooks/catalogue/use-catalogue';
 import { useServices } from '@/hooks/use-services';
 import { describeBoilerAge } from '@/utils/manufacture-date/describe-boiler-age';
 import type { FdRule } from '@/utils/manufacture-date/fd-rule';
-import {
-  findFdRule,
-  getBoilerAge,
-  getFdCodeFromSerial,
-  type AgeEvidence,
-} from '@/utils/manufacture-date/get-boiler-age';
+import { findFdRule, getBoilerAge, type AgeEvidence } from '@/utils/manufacture-date/get-boiler-age';
+import { getFdCodeFromSerial } from '@/utils/manufacture-date/serial-number';
 import { BoilerAgeCard } from './boiler-age-card';
 
 interface BoilerAgeResultProps {

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import type { BadgeFields } from '@/utils/badge/badge-fields';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import { isOtherProductSerial } from '@/utils/manufacture-date/serial-number';
+import { isOtherProductSerial } from '@/utils/catalogue/product-code';
 import type { BadgeFormValues } from '@/utils/scan/badge-form';
 
 interface BoilerAgeSectionProps {

@@ -23,7 +23,7 @@ export function StartJobButton({ onSaved, ...boilerSource }: StartJobButtonProps
     navigateToJob(jobId);
   }
 
-  function startJob(): void {
+  function handlePress(): void {
     if (openJobs.some((job) => !isDifferentBoiler(job, toJobBoiler(boilerSource)))) setIsChoosingJob(true);
     else startMutation.mutate(boilerSource, { onSuccess: showJob });
   }
@@ -35,7 +35,7 @@ export function StartJobButton({ onSaved, ...boilerSource }: StartJobButtonProps
         label="Start job"
         isBusy={startMutation.isPending}
         style={layoutStyles.wrappingCell}
-        onPress={startJob}
+        onPress={handlePress}
       />
       {isChoosingJob && (
         <SaveToJobSheet {...boilerSource} onSaved={showJob} onDismiss={() => setIsChoosingJob(false)} />

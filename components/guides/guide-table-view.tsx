@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { FactGrid, type Fact } from '@/components/ui/fact-grid';
+import { FactGrid } from '@/components/ui/fact-grid';
 import { FONTS, SPACING, useAppTheme, type ColorName } from '@/components/ui/theme';
 import type { GuideTable } from '@/utils/guides/guide';
+import type { Fact } from '@/utils/text/fact';
 
 /** In dp at a font scale of 1. In a narrower window a figure would break across lines. */
 const MIN_WINDOW_WIDTH = 290;

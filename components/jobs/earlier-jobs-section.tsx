@@ -3,7 +3,7 @@ import { navigateToJob } from '@/components/navigation';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Section } from '@/components/ui/section';
 import { useJobsBySerial } from '@/hooks/jobs/use-jobs';
-import { JobRow } from './job-row';
+import { JobCard } from './job-card';
 
 export function EarlierJobsSection({ serial }: { serial: string | null }): ReactElement | null {
   const jobsQuery = useJobsBySerial(serial);
@@ -13,7 +13,7 @@ export function EarlierJobsSection({ serial }: { serial: string | null }): React
     <Section title="Earlier jobs on this boiler">
       <QueryFallback query={jobsQuery} errorTitle="Couldn't load earlier jobs" />
       {jobsQuery.data?.map((job) => (
-        <JobRow key={job.id} job={job} onSelect={navigateToJob} />
+        <JobCard key={job.id} job={job} onSelect={navigateToJob} />
       ))}
     </Section>
   );

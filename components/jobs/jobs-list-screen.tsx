@@ -11,7 +11,7 @@ import { useJobCount, useJobList } from '@/hooks/jobs/use-jobs';
 import { JOB_STATUS_LABELS } from '@/utils/jobs/describe-job';
 import { JOB_STATUSES, type JobStatus } from '@/utils/jobs/job';
 import { FindBoilerButtons } from './find-boiler-buttons';
-import { JobRow } from './job-row';
+import { JobCard } from './job-card';
 import { NewJobButton } from './new-job-button';
 
 const STATUS_CHOICES = [
@@ -51,7 +51,7 @@ function FilteredJobList(): ReactElement {
       <CardList
         items={jobsQuery.data ?? []}
         scrollResetKey={query}
-        renderCard={(job) => <JobRow job={job} onSelect={navigateToJob} />}
+        renderCard={(job) => <JobCard job={job} onSelect={navigateToJob} />}
         header={<SelectField label="Status" choices={STATUS_CHOICES} value={status} onChange={setStatus} />}
         emptyState={
           jobsQuery.isSuccess ? (

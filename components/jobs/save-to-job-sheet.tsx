@@ -10,8 +10,8 @@ import type { Job } from '@/utils/jobs/job';
 import { isDifferentBoiler, toJobBoiler } from '@/utils/jobs/job-boiler';
 import type { JobInput, SaveToJobRequest } from '@/utils/jobs/save-to-job-repository';
 import { BoilerComparison } from './boiler-comparison';
+import { JobCard } from './job-card';
 import { JOB_REFUSAL_MESSAGES } from './job-refusal-messages';
-import { JobRow } from './job-row';
 
 interface SaveToJobSheetProps extends JobInput {
   /** The caller closes the sheet. */
@@ -70,7 +70,7 @@ export function SaveToJobSheet({ onSaved, onDismiss, ...input }: SaveToJobSheetP
     isDifferentBoiler(job, incomingBoiler),
   );
   const renderJob = (job: Job): ReactElement => (
-    <JobRow key={job.id} job={job} onSelect={(jobId) => saveToOpenJob({ ...input, jobId })} />
+    <JobCard key={job.id} job={job} onSelect={(jobId) => saveToOpenJob({ ...input, jobId })} />
   );
   return (
     <Sheet title="Save to which job?" onDismiss={onDismiss}>

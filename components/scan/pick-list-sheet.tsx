@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { BoilerRow } from '@/components/boilers/boiler-row';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import type { MatchReason } from '@/utils/catalogue/assess-candidate';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import type { BoilerMatch } from '@/utils/catalogue/match-boiler';
+import type { MatchReason } from '@/utils/match/assess-candidate';
+import type { BoilerMatch } from '@/utils/match/match-boiler';
 
 const REASON_LABELS: Record<MatchReason, string> = {
   SAME_GC_NUMBER: 'Same GC number',

@@ -3,7 +3,7 @@ import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FONTS, useAppTheme, type ColorName } from './theme';
 
-/** Only the large numerals cap the system's font scale: at 200 % they would not fit the screen. */
+/** `maxScale` caps the font scale of the large numerals, which would overflow at 200 %. */
 const VARIANTS = {
   countdown: { fontSize: 120, lineHeight: 136, weight: 'bold', maxScale: 1 },
   result: { fontSize: 44, lineHeight: 52, weight: 'bold', maxScale: 1.1 },

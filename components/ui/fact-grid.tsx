@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Fact } from '@/utils/text/fact';
 import { AppText } from './app-text';
 import { SPACING } from './theme';
-
-export interface Fact {
-  label: string;
-  value: string | null;
-}
 
 /** Two columns of facts. A fact whose value is unknown is left out. */
 export function FactGrid({ facts }: { facts: Fact[] }): ReactElement | null {

@@ -23,7 +23,7 @@ export function Sheet({ title, message, dismissLabel = 'Cancel', onDismiss, chil
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + SPACING.medium;
-  // Not a percentage: on iOS, Paper applies it to an inner view, where it would be a share of the sheet itself.
+  // Not a percentage: on iOS, Paper applies it to an inner view, where it would be a fraction of the sheet itself.
   const maxHeight = useSafeAreaFrame().height - insets.top - TOUCH_TARGET_SIZE;
   useRegisterSheet();
   useAnnouncement(title);

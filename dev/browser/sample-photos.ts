@@ -1,7 +1,7 @@
 import recordedBadgeLines from '@/dev/samples/recorded-badge-lines.json';
 import recordedMeterLines from '@/dev/samples/recorded-meter-lines.json';
-import type { TextLine } from '@/utils/badge/text-line';
 import { imageProcessor } from '@/utils/device/image-processor';
+import type { TextLine } from '@/utils/ocr/text-line';
 import type { ImageProcessor } from '@/utils/photos/image-processor';
 import type { TextRecognizer } from '@/utils/services';
 

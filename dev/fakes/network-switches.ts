@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import type { FetchFunction } from '@/utils/api/api-client';
 import type { NetworkMonitor } from '@/utils/services';
 
@@ -21,13 +22,6 @@ export interface NetworkSwitches {
   networkMonitor: NetworkMonitor;
 }
 
-function waitForDelay(signal: AbortSignal | null | undefined): Promise<void> {
-  return new Promise((resolve, reject) => {
-    setTimeout(resolve, DELAY_MS);
-    signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
-  });
-}
-
 async function cutBodyMidway(response: Response): Promise<Response> {
   const bytes = new Uint8Array(await response.arrayBuffer());
   const body = new ReadableStream<Uint8Array>({
@@ -49,7 +43,7 @@ export function createNetworkSwitches(sendRequest: FetchFunction): NetworkSwitch
     },
     sendRequest: async (url, init) => {
       if (switchStates.offline || switchStates.networkError) throw new Error('Network request failed');
-      if (switchStates.delay) await waitForDelay(init?.signal);
+      if (switchStates.delay) await delay(DELAY_MS, { signal: init?.signal ?? undefined });
       if (switchStates.serverError) return new Response('Internal Server Error', { status: 500 });
       const response = await sendRequest(url, init);
       return switchStates.failDownloadMidway && url.includes('/documents/') ? cutBodyMidway(response) : response;

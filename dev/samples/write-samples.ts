@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { createOcrEngine } from '@/server/ocr/ocr-engine';
-import type { TextLine } from '@/utils/badge/text-line';
+import type { TextLine } from '@/utils/ocr/text-line';
 
 /** Writes each JPEG to this directory, and the lines that the server's OCR reads from them to `recordingFileName`. */
 export async function writeSamples(recordingFileName: string, jpegByFileName: Record<string, Buffer>): Promise<void> {

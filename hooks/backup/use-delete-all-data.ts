@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useDeleteAllDocuments } from '@/hooks/documents/use-delete-all-documents';
 import { useGasRateForm } from '@/hooks/gas-rate/use-gas-rate-draft';
+import { SCAN_RECORDS_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
 import { deletePersonalSettings, deleteUserRecords } from '@/utils/backup/user-data-repository';
 import { BLANK_DRAFT } from '@/utils/gas-rate/gas-rate-draft';
@@ -24,7 +25,7 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
     },
     onSettled: () => {
       // An unconfirmed scan exists only in these caches.
-      queryClient.removeQueries({ queryKey: ['scanRecords'] });
+      queryClient.removeQueries({ queryKey: [SCAN_RECORDS_KEY] });
       queryClient.removeQueries({ type: 'inactive' });
       queryClient.getMutationCache().clear();
       void queryClient.invalidateQueries();

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { CATALOGUE_KEY } from '@/hooks/query-keys';
 import { useDebouncedText } from '@/hooks/use-debounced-text';
 import { useServices } from '@/hooks/use-services';
-import { searchBoilers, type BoilerSearchResult } from '@/utils/catalogue/search-boilers';
+import { searchBoilers, type BoilerSearchResult } from '@/utils/search/search-boilers';
 
 export function useBoilerSearch(typedQuery: string, manufacturer: string | null): UseQueryResult<BoilerSearchResult> {
   const { database } = useServices();

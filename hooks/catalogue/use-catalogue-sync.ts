@@ -2,12 +2,8 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { CATALOGUE_KEY, DOCUMENTS_KEY } from '@/hooks/query-keys';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/hooks/use-services';
-import {
-  getCatalogueStatus,
-  syncCatalogue,
-  type CatalogueStatus,
-  type SyncResult,
-} from '@/utils/catalogue/sync-catalogue';
+import { type CatalogueStatus, getCatalogueStatus } from '@/utils/catalogue/catalogue-repository';
+import { syncCatalogue, type SyncResult } from '@/utils/catalogue/sync-catalogue';
 
 const SYNC_INTERVAL_MS = 60 * 60 * 1000;
 

@@ -37,10 +37,12 @@ export function useBadgeReader(onRead: (scanRecordId: string) => void): BadgeRea
   const readMutation = useMutation({
     mutationFn: async (attempt: ReadAttempt) => {
       const photo = await resizeBadgePhoto(services.imageProcessor, attempt.sourceUri);
-      const reading = await readBadgePhoto(services, photo.uri, attempt.cloudController.signal).catch((error) => {
-        services.imageProcessor.deletePhoto(photo.uri);
-        throw error;
-      });
+      const reading = await readBadgePhoto(services, photo.uri, attempt.cloudController.signal).catch(
+        (error: unknown) => {
+          services.imageProcessor.deletePhoto(photo.uri);
+          throw error;
+        },
+      );
       if (attempt.isCancelled) return services.imageProcessor.deletePhoto(photo.uri);
 
       const scanRecord = createScanRecord(services, { ...reading, source: 'badge' });

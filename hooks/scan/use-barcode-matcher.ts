@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useServices } from '@/hooks/use-services';
-import { matchBoiler, type BoilerMatch } from '@/utils/catalogue/match-boiler';
-import { parseBarcodePayload } from '@/utils/catalogue/parse-barcode-payload';
+import { matchBoiler, type BoilerMatch } from '@/utils/match/match-boiler';
+import { parseBarcodePayload } from '@/utils/scan/parse-barcode-payload';
 import { createScanRecord, type ScanRecord } from '@/utils/scan/scan-record';
 import { useCacheScanRecord } from './use-scan-record';
 

@@ -8,7 +8,7 @@ import {
 import { CATALOGUE_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
-import { matchBoiler, type BoilerMatch } from '@/utils/catalogue/match-boiler';
+import { matchBoiler, type BoilerMatch } from '@/utils/match/match-boiler';
 
 /** The match to display while the engineer edits. It can lag the fields, so actions call useMatchBoiler. */
 export function useBoilerMatchPreview(reading: BadgeReading): UseQueryResult<BoilerMatch> {

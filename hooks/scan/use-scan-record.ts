@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { SCAN_RECORDS_KEY } from '@/hooks/query-keys';
 import { useServices } from '@/hooks/use-services';
 import type { ScanRecord } from '@/utils/scan/scan-record';
 import { findScanRecord, saveScanRecord } from '@/utils/scan/scan-record-repository';
@@ -12,7 +13,7 @@ import { findScanRecord, saveScanRecord } from '@/utils/scan/scan-record-reposit
 // Screens pass a scan to each other by its id, which keeps the serial number out of route parameters.
 // Until the engineer confirms it, a scan exists only in the query cache.
 
-const getScanRecordKey = (id: string | undefined): unknown[] => ['scanRecords', id];
+const getScanRecordKey = (id: string | undefined): unknown[] => [SCAN_RECORDS_KEY, id];
 
 /** The cached record with this id, else the stored one. Null without an id, or when there is no such record. */
 export function useScanRecord(id: string | undefined): UseQueryResult<ScanRecord | null> {

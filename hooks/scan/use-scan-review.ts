@@ -3,7 +3,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useBoilerModel } from '@/hooks/catalogue/use-catalogue';
 import type { BadgeFields } from '@/utils/badge/badge-fields';
 import type { BoilerModel } from '@/utils/catalogue/boiler-model';
-import type { BoilerMatch } from '@/utils/catalogue/match-boiler';
+import type { BoilerMatch } from '@/utils/match/match-boiler';
 import { badgeFormSchema, toBadgeFields, toBadgeFormValues, type BadgeFormValues } from '@/utils/scan/badge-form';
 import { hasAnyField, type ScanRecord } from '@/utils/scan/scan-record';
 import { useBoilerMatchPreview, useMatchBoiler } from './use-boiler-match';

@@ -10,16 +10,16 @@ const MANUFACTURER_WORD_COUNTS = [1, 2, 3, 4];
 
 type LinkDetection = { kind: 'FOUND'; links: ModelLink[] } | { kind: 'NONE'; reason: string };
 
-function getManufacturerKey(name: string): string {
+function joinManufacturerTokens(name: string): string {
   return tokenizeText(normalizeManufacturer(name)).join('');
 }
 
 /** Tries each short run of words as a make, so that "Worcester" and "GLOW WORM" match the catalogue's spellings. */
 function containsManufacturer(words: string[], manufacturer: string): boolean {
-  const expectedKey = getManufacturerKey(manufacturer);
+  const expectedKey = joinManufacturerTokens(manufacturer);
   return words.some((_word, index) =>
     MANUFACTURER_WORD_COUNTS.some(
-      (wordCount) => getManufacturerKey(words.slice(index, index + wordCount).join(' ')) === expectedKey,
+      (wordCount) => joinManufacturerTokens(words.slice(index, index + wordCount).join(' ')) === expectedKey,
     ),
   );
 }

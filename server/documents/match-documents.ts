@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { groupBy, intersection } from 'es-toolkit';
 import type { ModelIndex } from './model-index';
-import { getTitleAndKind, mergeOverrides, type SourceDocument } from './source-document';
+import { getTitleAndKind, mergeOverrides, type ModelLink, type SourceDocument } from './source-document';
 
 /**
  * How a file is recognised as a stored document, strongest evidence first. A path alone is not enough: two makes'
@@ -20,10 +20,8 @@ const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSharedMo
 ];
 
 function hasSharedModel(first: SourceDocument, second: SourceDocument, modelIndex: ModelIndex): boolean {
-  const [firstModels = [], secondModels = []] = [first, second].map(({ links, override }) =>
-    modelIndex.findByLinks([...links, ...(override.links ?? [])]),
-  );
-  return intersection(firstModels, secondModels).length > 0;
+  const listLinks = ({ links, override }: SourceDocument): ModelLink[] => [...links, ...(override.links ?? [])];
+  return intersection(modelIndex.findByLinks(listLinks(first)), modelIndex.findByLinks(listLinks(second))).length > 0;
 }
 
 /** Pairs each newly read document with the stored one that it replaces, if any. None is replaced twice. */

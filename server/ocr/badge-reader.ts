@@ -39,7 +39,7 @@ interface ReadTask {
 
 /** The part of the phone's timeout that is left for the upload and the reply. */
 const NETWORK_ALLOWANCE_MS = 1_000;
-/** The queue is filled to this share of the timeout, since read times vary. */
+/** The queue is filled to this fraction of the timeout, since read times vary. */
 const TARGET_LOAD = 0.75;
 const INITIAL_READ_DURATION_MS = 1_000;
 /** The weight of the latest read in the moving average of read durations. */

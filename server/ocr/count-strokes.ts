@@ -4,7 +4,7 @@ import type { Rectangle } from './rectangle';
 
 const ROW_COUNT = 6;
 /** The band about the centre line that every character crosses. */
-const BAND_HEIGHT_SHARE = 0.35;
+const BAND_HEIGHT_FRACTION = 0.35;
 const COLUMNS_PER_LINE_HEIGHT = 24;
 const MAX_COLUMN_COUNT = 1600;
 /** A smaller swing of normalised brightness is noise. */
@@ -13,7 +13,7 @@ const MIN_SWING = 0.15;
 /** Returns the mean number of strokes that a path along the text in `box` crosses, a measure of its character count. */
 export function countStrokes(image: GrayscaleImage, box: Rectangle): number {
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.ceil((COLUMNS_PER_LINE_HEIGHT * box.width) / box.height));
-  const band = cropImage(image, { ...box, height: BAND_HEIGHT_SHARE * box.height }, columnCount, ROW_COUNT);
+  const band = cropImage(image, { ...box, height: BAND_HEIGHT_FRACTION * box.height }, columnCount, ROW_COUNT);
 
   let edgeCount = 0;
   let direction = 1;

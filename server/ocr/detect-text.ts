@@ -1,6 +1,6 @@
 import { meanBy, sumBy } from 'es-toolkit';
 import type { InferenceSession } from 'onnxruntime-node';
-import type { Point } from '@/utils/badge/text-line';
+import type { Point } from '@/utils/ocr/text-line';
 import { cropImage, type GrayscaleImage } from './grayscale-image';
 import { enclosePoints, getImagePoint, padRectangle, type Rectangle } from './rectangle';
 import { runModel } from './run-model';

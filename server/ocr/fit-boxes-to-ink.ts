@@ -14,8 +14,8 @@ const MAX_HEIGHT_SCALE = 1.15;
 /** The length of each step beyond the end of a box, in box heights. */
 const PROBE_LENGTH = 0.7;
 const MAX_PROBE_COUNT = 20;
-/** Beyond the end of a box, text has at least this share of the box's own edge strength. */
-const MIN_CONTINUATION_SHARE = 0.2;
+/** Beyond the end of a box, text has at least this fraction of the box's own edge strength. */
+const MIN_CONTINUATION_FRACTION = 0.2;
 /** Unlike dirt, text is at least this many times stronger on its centre line than just above and below. */
 const MIN_CENTER_DOMINANCE = 2.5;
 
@@ -26,9 +26,8 @@ const MIN_CENTER_DOMINANCE = 2.5;
 export function fitBoxesToInk(image: GrayscaleImage, boxes: Rectangle[]): Rectangle[] {
   const fittedBoxes = boxes.map((box) => fitHeight(image, box));
   fittedBoxes.forEach((box, index) => {
-    const [leftGain = 0, rightGain = 0] = [-1, 1].map((direction) =>
-      measureContinuation(image, box, direction, fittedBoxes),
-    );
+    const leftGain = measureContinuation(image, box, -1, fittedBoxes);
+    const rightGain = measureContinuation(image, box, 1, fittedBoxes);
     fittedBoxes[index] = {
       ...box,
       center: getImagePoint(box, (rightGain - leftGain) / 2, 0),
@@ -40,7 +39,7 @@ export function fitBoxesToInk(image: GrayscaleImage, boxes: Rectangle[]): Rectan
 
 /** Returns how far the text runs on past one end of `box`, up to the next box. */
 function measureContinuation(image: GrayscaleImage, box: Rectangle, direction: number, boxes: Rectangle[]): number {
-  const minStrength = MIN_CONTINUATION_SHARE * getCenterStrength(measureRowEdges(image, box));
+  const minStrength = MIN_CONTINUATION_FRACTION * getCenterStrength(measureRowEdges(image, box));
   const width = PROBE_LENGTH * box.height;
   const textProbeIndexes = takeWhile(range(MAX_PROBE_COUNT), (probeIndex) => {
     const center = getImagePoint(box, direction * (box.width / 2 + (probeIndex + 0.5) * width), 0);

@@ -19,16 +19,16 @@ interface TextLocation {
 }
 
 const DETECTION_SETTINGS = {
-  // The margin takes in print that the overview missed. It is a share of the longer side of the text area.
-  quick: { overviewSidePx: 448, marginShare: 0.07, lineHeightPx: 19 },
-  thorough: { overviewSidePx: 896, marginShare: 0.2, lineHeightPx: 26 },
+  // The margin takes in print that the overview missed. It is a fraction of the longer side of the text area.
+  quick: { overviewSidePx: 448, marginFraction: 0.07, lineHeightPx: 19 },
+  thorough: { overviewSidePx: 896, marginFraction: 0.2, lineHeightPx: 26 },
 };
 export type DetectionEffort = keyof typeof DETECTION_SETTINGS;
 
 const MIN_DETAIL_AREA_PX = 540 * 400;
 const MAX_DETAIL_AREA_PX = 1024 * 768;
 /** A long, thin text area is often only the part of a sticker that lies on one side of its barcode. */
-const MIN_REGION_HEIGHT_SHARE = 0.65;
+const MIN_REGION_HEIGHT_FRACTION = 0.65;
 
 /**
  * Detects twice: on a small overview, to find where the badge is and how its text lies, and then on the badge alone,
@@ -39,7 +39,7 @@ export async function locateText(
   image: GrayscaleImage,
   effort: DetectionEffort,
 ): Promise<TextLocation> {
-  const { overviewSidePx, marginShare, lineHeightPx } = DETECTION_SETTINGS[effort];
+  const { overviewSidePx, marginFraction, lineHeightPx } = DETECTION_SETTINGS[effort];
   const wholeImage = getImageRectangle(image);
   const overviewBoxes = await detectText(
     session,
@@ -49,7 +49,7 @@ export async function locateText(
   );
   if (overviewBoxes.length === 0) return { region: wholeImage, boxes: [] };
 
-  const region = getTextRegion(overviewBoxes, wholeImage, marginShare);
+  const region = getTextRegion(overviewBoxes, wholeImage, marginFraction);
   const lineHeights = overviewBoxes.map((box) => Math.min(box.width, box.height));
   const medianLineHeight = median(lineHeights);
   const smallLineHeight = median(lineHeights.filter((height) => height <= medianLineHeight));
@@ -68,11 +68,11 @@ export async function locateText(
   return { region, boxes: [...boxes, ...missedBoxes.map((box) => alignBox(box, region.angleRad))] };
 }
 
-function getTextRegion(boxes: Rectangle[], wholeImage: Rectangle, marginShare: number): Rectangle {
+function getTextRegion(boxes: Rectangle[], wholeImage: Rectangle, marginFraction: number): Rectangle {
   const angleRad = getTextAngle(boxes);
   const textArea = enclosePoints(boxes.flatMap(getCorners), angleRad);
-  const paddedArea = padRectangle(textArea, marginShare * Math.max(textArea.width, textArea.height));
-  const height = Math.max(paddedArea.height, MIN_REGION_HEIGHT_SHARE * paddedArea.width);
+  const paddedArea = padRectangle(textArea, marginFraction * Math.max(textArea.width, textArea.height));
+  const height = Math.max(paddedArea.height, MIN_REGION_HEIGHT_FRACTION * paddedArea.width);
   return intersectRectangles({ ...paddedArea, height }, enclosePoints(getCorners(wholeImage), angleRad));
 }
 

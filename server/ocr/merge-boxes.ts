@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { containsPoint, enclosePoints, getImagePoint, type Rectangle } from './rectangle';
 
-/** The share of a box's height, about its centre line, that a box on the same line starts in. */
-const CENTER_BAND_SHARE = 0.5;
+/** The fraction of a box's height, about its centre line, that a box on the same line starts in. */
+const CENTER_BAND_FRACTION = 0.5;
 const MAX_HEIGHT_RATIO = 1.4;
 
 /** Joins boxes that overlap end to end. Read apart, both would report the character that they share. */
@@ -20,7 +20,7 @@ export function mergeOverlappingBoxes(boxes: Rectangle[], textAngleRad: number):
 
 function isContinuedBy(leftBox: Rectangle, rightBox: Rectangle): boolean {
   const heightRatio = Math.max(leftBox.height / rightBox.height, rightBox.height / leftBox.height);
-  const centerBand = { ...leftBox, height: CENTER_BAND_SHARE * leftBox.height };
+  const centerBand = { ...leftBox, height: CENTER_BAND_FRACTION * leftBox.height };
   return heightRatio < MAX_HEIGHT_RATIO && containsPoint(centerBand, getImagePoint(rightBox, -rightBox.width / 2, 0));
 }
 

@@ -1,5 +1,5 @@
-import { maxBy, mean, orderBy, partition, sumBy, takeWhile } from 'es-toolkit';
-import type { TextLine } from '@/utils/badge/text-line';
+import { maxBy, mean, orderBy, partition, sumBy } from 'es-toolkit';
+import type { TextLine } from '@/utils/ocr/text-line';
 import { fitBoxesToInk } from './fit-boxes-to-ink';
 import type { GrayscaleImage } from './grayscale-image';
 import { recognizeText, type RecognitionModel, type RecognizedLine } from './recognize-text';
@@ -12,7 +12,7 @@ const MAX_REREAD_LENGTH = 150;
 
 const FIRST_READ_PIXELS_PER_STROKE = 10;
 const REREAD_PIXELS_PER_STROKE = 17;
-const REREAD_PADDING_SHARE = 0.08;
+const REREAD_PADDING_FRACTION = 0.08;
 const ORIENTATION_SAMPLE_COUNT = 3;
 const MIN_ORIENTATION_CHARACTER_COUNT = 15;
 const CLEARLY_UPRIGHT_PROBABILITY = 0.92;
@@ -31,7 +31,7 @@ export async function readLines(
 ): Promise<TextLine[]> {
   const largestBoxes = limitLength(orderBy(boxes, ['height'], ['desc']), MAX_TOTAL_LENGTH);
   const lines = await readUpright(model, image, fitBoxesToInk(image, largestBoxes));
-  return (await rereadDoubtfulLines(model, image, lines))
+  return (await rereadUncertainLines(model, image, lines))
     .filter((line) => mean(line.probabilities) >= MIN_LINE_PROBABILITY)
     .map(({ text, box }) => ({ text, corners: getCorners(box) }));
 }
@@ -42,11 +42,11 @@ async function readUpright(
   image: GrayscaleImage,
   boxes: Rectangle[],
 ): Promise<RecognizedLine[]> {
-  const readBoxes = (someBoxes: Rectangle[], turnRad: number): Promise<RecognizedLine[]> =>
+  const readBoxes = (someBoxes: Rectangle[], rotationRad: number): Promise<RecognizedLine[]> =>
     recognizeText(
       model,
       image,
-      someBoxes.map((box) => ({ ...box, angleRad: box.angleRad + turnRad })),
+      someBoxes.map((box) => ({ ...box, angleRad: box.angleRad + rotationRad })),
       FIRST_READ_PIXELS_PER_STROKE,
     );
 
@@ -56,33 +56,33 @@ async function readUpright(
   const probabilities = sampleLines.flatMap((line) => line.probabilities);
   const isClearlyUpright =
     probabilities.length >= MIN_ORIENTATION_CHARACTER_COUNT && mean(probabilities) > CLEARLY_UPRIGHT_PROBABILITY;
-  const turnedLines = isClearlyUpright ? [] : await readBoxes(sampleBoxes, Math.PI);
+  const rotatedLines = isClearlyUpright ? [] : await readBoxes(sampleBoxes, Math.PI);
 
-  return sumBy(turnedLines, scoreLegibility) > sumBy(sampleLines, scoreLegibility)
-    ? [...turnedLines, ...(await readBoxes(otherBoxes, Math.PI))]
+  return sumBy(rotatedLines, scoreLegibility) > sumBy(sampleLines, scoreLegibility)
+    ? [...rotatedLines, ...(await readBoxes(otherBoxes, Math.PI))]
     : [...sampleLines, ...(await readBoxes(otherBoxes, 0))];
 }
 
-/** The first read condenses the text for speed. Doubtful lines get a wider one: numbers first, then large print. */
-async function rereadDoubtfulLines(
+/** The first read condenses the text for speed. Uncertain lines get a wider one: numbers first, then large print. */
+async function rereadUncertainLines(
   model: RecognitionModel,
   image: GrayscaleImage,
   lines: RecognizedLine[],
 ): Promise<RecognizedLine[]> {
   const [certainLines, unorderedLines] = partition(lines, (line) => !needsReread(line));
-  const doubtfulLines = orderBy(
+  const uncertainLines = orderBy(
     unorderedLines,
     [(line) => Number(LONG_NUMBER.test(line.text)), (line) => line.box.height],
     ['desc', 'desc'],
   );
-  const boxes = doubtfulLines.map(({ box }) => padRectangle(box, REREAD_PADDING_SHARE * box.height));
+  const boxes = uncertainLines.map(({ box }) => padRectangle(box, REREAD_PADDING_FRACTION * box.height));
   const rereadLines = await recognizeText(
     model,
     image,
     limitLength(boxes, MAX_REREAD_LENGTH),
     REREAD_PIXELS_PER_STROKE,
   );
-  const bestLines = doubtfulLines.map((line, index) => ({
+  const bestLines = uncertainLines.map((line, index) => ({
     ...maxBy([line, rereadLines[index] ?? line], scoreLegibility),
     box: line.box,
   }));
@@ -100,7 +100,11 @@ function getLength(box: Rectangle): number {
 
 function limitLength(boxes: Rectangle[], maxLength: number): Rectangle[] {
   let totalLength = 0;
-  return takeWhile(boxes, (box) => (totalLength += getLength(box)) <= maxLength);
+  for (const [index, box] of boxes.entries()) {
+    totalLength += getLength(box);
+    if (totalLength > maxLength) return boxes.slice(0, index);
+  }
+  return boxes;
 }
 
 /** Roughly the number of characters that were read with confidence. */

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { Point } from '@/utils/badge/text-line';
+import type { Point } from '@/utils/ocr/text-line';
 
 /** `angleRad` is the direction of the width, clockwise from the image's x axis. */
 export interface Rectangle {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { createOcrEngine } from './ocr-engine';
-import { readBadgePhoto } from './read-badge-photo';
+import { recognizeBadge } from './recognize-badge';
 import type { WorkerMessage } from './worker-messages';
 
 function sendMessage(message: WorkerMessage): void {
@@ -16,10 +16,11 @@ async function runWorker(threadCount: number): Promise<void> {
   sharp.concurrency(threadCount);
 
   const engine = await createOcrEngine(threadCount);
+  // Warms up the engine before READY.
   const blankPhoto = sharp({ create: { width: 320, height: 240, channels: 3, background: 'white' } });
   await engine.readPhoto(await blankPhoto.jpeg().toBuffer());
 
-  process.on('message', (photo: Uint8Array) => void readBadgePhoto(engine, photo).then(sendMessage));
+  process.on('message', (photo: Uint8Array) => void recognizeBadge(engine, photo).then(sendMessage));
   sendMessage({ kind: 'READY' });
 }
 

@@ -2,10 +2,10 @@ import fastifyCompress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { errorResponseSchema } from '@/server/api-error';
 import type { CatalogueReader } from '@/server/catalogue/catalogue-reader';
 import { readCataloguePage } from '@/server/catalogue/read-catalogue-page';
 import { catalogueChangesSchema } from '@/utils/api/catalogue-changes';
-import { errorResponseSchema } from '@/utils/api/error-response';
 import { awaitCatalogueQuery } from './await-catalogue-query';
 
 const schema = {

@@ -2,10 +2,9 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { ApiError } from '@/server/api-error';
+import { errorResponseSchema, ApiError } from '@/server/api-error';
 import type { CatalogueReader } from '@/server/catalogue/catalogue-reader';
 import { getStoredFileName } from '@/server/documents/document-files';
-import { errorResponseSchema } from '@/utils/api/error-response';
 import { awaitCatalogueQuery } from './await-catalogue-query';
 
 const pdfContent = { 'application/pdf': { schema: z.file() } };

@@ -1,3 +1,4 @@
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '@/server/api-error';
 import { createScanError, MAX_PHOTO_MEGABYTES } from './scan-errors';
@@ -44,19 +45,15 @@ export function createPhotoReceiver({ maxBufferedBytes, timeoutMs }: UploadLimit
   }
 
   return async (request, reply) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<never>((_, reject) => {
-      timer = setTimeout(() => {
-        reply.header('connection', 'close');
-        reject(createScanError('UPLOAD_TIMEOUT'));
-      }, timeoutMs);
-    });
     try {
-      return await Promise.race([bufferPhoto(request, reply), timeout]);
+      return await withTimeout(() => bufferPhoto(request, reply), timeoutMs);
     } catch (error) {
+      if (error instanceof TimeoutError) {
+        reply.header('connection', 'close');
+        throw createScanError('UPLOAD_TIMEOUT');
+      }
       throw error instanceof ApiError ? error : createScanError('INVALID_UPLOAD');
     } finally {
-      clearTimeout(timer);
       // Many clients read the response only after sending their whole body, so the rest of it is discarded.
       request.raw.unpipe().resume();
     }

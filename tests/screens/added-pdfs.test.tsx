@@ -11,9 +11,14 @@ async function addFile({ filePicker, fileStore }, fields) {
   await tapControls('Add a PDF');
 }
 
-test("a boiler with no manual offers the manufacturer's literature page", async () => {
+test('a boiler with no manual says so', async () => {
   await renderApp(BOILER_ROUTE);
+
   expect(screen.getByText('No manual for this boiler yet')).toBeOnTheScreen();
+});
+
+test("a boiler links to the manufacturer's literature page", async () => {
+  await renderApp(BOILER_ROUTE);
 
   await tapControls('Worcester Bosch manuals');
 

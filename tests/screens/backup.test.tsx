@@ -78,12 +78,17 @@ test('Restore deletes its copy of the picked file', async () => {
   expect((await restoreText('')).deleteCopy).toHaveBeenCalled();
 });
 
-test('"Delete all data" clears the jobs and details on Settings', async () => {
+test('"Delete all data" clears the jobs', async () => {
+  await deleteAllData();
+
+  expect(screen.getByText('0 jobs')).toBeOnTheScreen();
+});
+
+test('"Delete all data" clears the details on Settings', async () => {
   await typeText('Your name', 'Test Engineer');
 
   await deleteAllData();
 
-  expect(screen.getByText('0 jobs')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('');
 });
 

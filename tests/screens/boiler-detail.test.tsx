@@ -1,30 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
-import { createTestServices } from './support/create-test-services';
-import { renderApp } from './support/render-app';
+import { renderApp, renderBoiler } from './support/render-app';
 import { tapControl, typeText } from './support/user-actions';
 
-async function openBoiler(overrides) {
-  const services = await createTestServices();
-  await upsertBoilerModels(services.database, [buildBoilerModel({ id: 'test', ...overrides })]);
-  await renderApp('/boilers/test', services);
-}
-
 test('shows the heating output as a range', async () => {
-  await openBoiler({ minKw: 7.2, maxKw: 24 });
+  await renderBoiler({ minKw: 7.2, maxKw: 24 });
 
   expect(screen.getByText('7.2–24 kW')).toBeOnTheScreen();
 });
 
 test('leaves an unknown fact off the screen', async () => {
-  await openBoiler({ fuel: null });
+  await renderBoiler({ fuel: null });
 
   expect(screen.queryByText('Fuel')).toBeNull();
 });
 
 test('has no FD code field for a model without an FD rule', async () => {
-  await openBoiler({ fdRuleId: null });
+  await renderBoiler({ fdRuleId: null });
 
   expect(screen.queryByLabelText('FD code')).toBeNull();
 });
@@ -39,7 +30,7 @@ test("offers a Worcester serial number's second group as the FD code", async () 
 });
 
 test('says when a serial number holds no readable date', async () => {
-  await openBoiler({ manufacturer: 'Ideal' });
+  await renderBoiler({ manufacturer: 'Ideal' });
 
   await typeText('Serial number', 'ABC 123456 000001');
 
@@ -47,7 +38,7 @@ test('says when a serial number holds no readable date', async () => {
 });
 
 test("flags a serial number that holds another model's product number", async () => {
-  await openBoiler({ barcodeCodes: ['7733600005'] });
+  await renderBoiler({ barcodeCodes: ['7733600005'] });
 
   await typeText('Serial number', '0000-957-000001-7733600032');
 
@@ -55,7 +46,7 @@ test("flags a serial number that holds another model's product number", async ()
 });
 
 test('Start job offers the open job that already has this boiler', async () => {
-  await openBoiler();
+  await renderBoiler();
   await tapControl('Start job');
   await tapControl('Back');
 

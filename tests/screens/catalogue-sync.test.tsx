@@ -1,14 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { createTestServices } from './support/create-test-services';
-import { renderApp } from './support/render-app';
+import { renderApp, renderWithFault } from './support/render-app';
 import { advanceTime, settleApp, tapControl, typeText } from './support/user-actions';
-
-async function launchWithFault(route, switchName) {
-  const services = await createTestServices();
-  services.network.setSwitch(switchName, true);
-  return renderApp(route, services);
-}
 
 function publishModel(api) {
   api.catalogue = {
@@ -19,19 +12,20 @@ function publishModel(api) {
 }
 
 test('Home has no offline badge after a sync', async () => {
-  await renderApp('/');
+  const { api } = await renderApp('/');
 
+  expect(api.requestedPaths).toContain('/catalogue');
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
 test.each(['offline', 'networkError', 'serverError'])('Home shows the offline badge after %s', async (switchName) => {
-  await launchWithFault('/', switchName);
+  await renderWithFault('/', switchName);
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
 test('Home shows the offline badge when the server has not answered in 15 s', async () => {
-  await launchWithFault('/', 'delay');
+  await renderWithFault('/', 'delay');
 
   await advanceTime(15_000);
 
@@ -39,13 +33,13 @@ test('Home shows the offline badge when the server has not answered in 15 s', as
 });
 
 test('no screen waits for a slow sync', async () => {
-  await launchWithFault('/boilers/worcester-bosch-greenstar-25cdi', 'delay');
+  await renderWithFault('/boilers/worcester-bosch-greenstar-25cdi', 'delay');
 
   expect(screen.getByText('47-311-92')).toBeOnTheScreen();
 });
 
 test('a sync on reconnect updates an open search', async () => {
-  const { api, network } = await launchWithFault('/search', 'offline');
+  const { api, network } = await renderWithFault('/search', 'offline');
   await typeText('Search boilers', '47-999-01');
   await advanceTime(200);
   publishModel(api);

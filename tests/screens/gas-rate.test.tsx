@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
-import { createTestServices } from './support/create-test-services';
-import { renderApp } from './support/render-app';
+import { renderApp, renderBoiler } from './support/render-app';
 import { tapControl, typeReadings, typeText } from './support/user-actions';
 
 async function openFromBoiler(overrides) {
-  const services = await createTestServices();
-  await upsertBoilerModels(services.database, [buildBoilerModel({ id: 'test', ...overrides })]);
-  await renderApp('/boilers/test', services);
+  await renderBoiler(overrides);
   await tapControl('Gas Rate');
 }
 
@@ -57,10 +52,15 @@ test("choosing a dial size gives no result from the timer's default duration", a
   expect(screen.queryByText('Net heat input')).toBeNull();
 });
 
-test("Boiler Detail opens it with the model's gas type and expected rate", async () => {
-  await openFromBoiler({ fuel: 'LPG', expectedNetKw: 30.5 });
+test("Boiler Detail opens it with the model's gas type", async () => {
+  await openFromBoiler({ fuel: 'LPG' });
 
   expect(screen.getByRole('radio', { name: 'LPG' })).toBeChecked();
+});
+
+test("Boiler Detail opens it with the model's expected rate", async () => {
+  await openFromBoiler({ expectedNetKw: 30.5 });
+
   expect(screen.getByLabelText('Expected net kW')).toHaveDisplayValue('30.5');
 });
 

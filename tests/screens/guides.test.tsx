@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
 import { createTestServices } from './support/create-test-services';
-import { renderApp } from './support/render-app';
+import { renderApp, renderWithFault } from './support/render-app';
 import { tapControl, tapControls } from './support/user-actions';
 
 test.each(['Annual service', 'Commissioning', 'Fault finding', 'Gas rating'])(
   "the %s guide opens offline from a boiler, and defers to the manufacturer's instructions",
   async (title) => {
-    const services = await createTestServices();
-    services.network.setSwitch('offline', true);
-    await renderApp('/boilers/worcester-bosch-greenstar-25cdi', services);
+    await renderWithFault('/boilers/worcester-bosch-greenstar-25cdi', 'offline');
 
     await tapControl(`${title} guide`);
 

@@ -28,14 +28,21 @@ test('Home shows an address that was typed just before Back', async () => {
   expect(screen.getByLabelText(/^Continue, 4 Mill Lane/)).toBeOnTheScreen();
 });
 
-test('a mark updates the progress without rendering another item', async () => {
+test('a mark updates the progress', async () => {
+  await renderJob();
+
+  await markItem(/^Customer asked/, 'Pass');
+
+  expect(screen.getByText('1 of 26')).toBeOnTheScreen();
+});
+
+test('a mark renders no other item', async () => {
   await renderJob();
   const getLastButtonProps = () => screen.getAllByLabelText('Pass').at(-1).props;
   const propsBefore = getLastButtonProps();
 
   await markItem(/^Customer asked/, 'Pass');
 
-  expect(screen.getByText('1 of 26')).toBeOnTheScreen();
   expect(getLastButtonProps() === propsBefore).toBe(true);
 });
 
@@ -59,9 +66,12 @@ describe('after a failed write', () => {
     await typeText('Notes', 'Fan noisy');
   });
 
-  test('the failure replaces Complete, and the text stays in its field', () => {
+  test('the failure replaces Complete', () => {
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Complete')).toBeNull();
+  });
+
+  test('the text stays in its field', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fan noisy');
   });
 

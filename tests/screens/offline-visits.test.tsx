@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createTestServices } from './support/create-test-services';
-import { renderApp } from './support/render-app';
+import { renderApp, renderWithFault } from './support/render-app';
 import { advanceTime, tapControl, tapControls, typeReadings, typeText } from './support/user-actions';
-
-async function launchOffline(route) {
-  const services = await createTestServices();
-  services.network.setSwitch('offline', true);
-  return renderApp(route, services);
-}
 
 async function completeAndShareJob({ fileExporter }) {
   await tapControls('Complete', 'Mark the rest N/A', 'Share record', 'Share without details');
@@ -15,7 +8,7 @@ async function completeAndShareJob({ fileExporter }) {
 }
 
 test('a breakdown on a boiler that the catalogue lacks ends in a record with its gas rate', async () => {
-  const services = await launchOffline('/scan-result');
+  const services = await renderWithFault('/scan-result', 'offline');
   await typeText('Manufacturer', 'Oldmake');
   await typeText('Model', 'Ember 18');
   await tapControls('Gas Rate', 'Natural gas');
@@ -26,7 +19,7 @@ test('a breakdown on a boiler that the catalogue lacks ends in a record with its
 });
 
 test('an LPG commission on an imperial meter, killed during the stopwatch, ends in a record with its gas rate', async () => {
-  const services = await launchOffline('/gas-rate');
+  const services = await renderWithFault('/gas-rate', 'offline');
   await tapControls('LPG', 'Imperial ft³', 'Test dial', '1 ft³', 'Start stopwatch');
   screen.unmount();
   await advanceTime(100_000);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
+import { setReadOnly } from '@/tests/support/database-controls';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
 import { tapControl } from './support/user-actions';
@@ -16,9 +17,9 @@ test('refuses a database from a newer app version', async () => {
 
 test('"Try again" opens the app once the database can be written', async () => {
   const services = await createTestServices();
-  await sql`PRAGMA query_only = ON`.execute(services.database);
+  await setReadOnly(services.database, true);
   await renderApp('/', services);
-  await sql`PRAGMA query_only = OFF`.execute(services.database);
+  await setReadOnly(services.database, false);
 
   await tapControl('Try again');
 

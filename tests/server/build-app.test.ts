@@ -15,7 +15,7 @@ async function sendRawRequest(app, requestText) {
 }
 
 describe('rate limits', () => {
-  const requestFrom = (app, forwardedFor) =>
+  const requestCatalogueFrom = (app, forwardedFor) =>
     app.inject({ url: '/catalogue', headers: { 'x-forwarded-for': forwardedFor } });
 
   test('answers 429 RATE_LIMITED with Retry-After above the limit', async () => {
@@ -30,9 +30,9 @@ describe('rate limits', () => {
 
   test('ignores X-Forwarded-For when no proxy is trusted', async () => {
     const app = await buildTestApp({ DATABASE_URL: catalogue.url, RATE_LIMIT_PER_MINUTE: '1' });
-    await requestFrom(app, '192.0.2.1');
+    await requestCatalogueFrom(app, '192.0.2.1');
 
-    expect((await requestFrom(app, '192.0.2.2')).statusCode).toBe(429);
+    expect((await requestCatalogueFrom(app, '192.0.2.2')).statusCode).toBe(429);
   });
 
   test.each([
@@ -41,9 +41,9 @@ describe('rate limits', () => {
   ])('behind a trusted proxy, answers %s (%s) with %i', async (_client, forwardedFor, expectedStatus) => {
     const environment = { RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: 'loopback' };
     const app = await buildTestApp({ DATABASE_URL: catalogue.url, ...environment });
-    await requestFrom(app, '192.0.2.1');
+    await requestCatalogueFrom(app, '192.0.2.1');
 
-    expect((await requestFrom(app, forwardedFor)).statusCode).toBe(expectedStatus);
+    expect((await requestCatalogueFrom(app, forwardedFor)).statusCode).toBe(expectedStatus);
   });
 
   test('applies the scan limit to scans', async () => {

@@ -3,13 +3,14 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { retry } from 'es-toolkit';
 import sharp from 'sharp';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { startDatabaseProxy } from '@/tests/support/database-proxy';
 import { startServerProcess } from '@/tests/support/server-process';
 import { createTemporaryDatabase } from '@/tests/support/temporary-postgres';
 import { createApiClient } from '@/utils/api/api-client';
+import { getCatalogueStatus } from '@/utils/catalogue/catalogue-repository';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
-import { getCatalogueStatus, syncCatalogue } from '@/utils/catalogue/sync-catalogue';
+import { syncCatalogue } from '@/utils/catalogue/sync-catalogue';
 import { createTestDirectory } from './support/test-directory';
 
 let database;
@@ -63,7 +64,7 @@ describe('server/main.ts', () => {
     await once(socket, 'readable');
 
     const exitCode = server.stopServer();
-    await retry(async () => expect(server.outputLines.join()).toContain('shutting down'), { delay: 20 });
+    await retry(async () => expect(server.outputLines.join()).toContain('shutting down'), { delay: 20, retries: 250 });
     socket.write('{}');
 
     expect([await text(socket), await exitCode]).toEqual([expect.stringContaining('MISSING_IMAGE'), 0]);

@@ -1,6 +1,6 @@
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
 import { buildBoilerModel } from './build-boiler-model';
-import { createMigratedDatabase } from './create-migrated-database';
 
 /** A database with one model for each of `overrides`. By default its id is its name and gcNumber is null. */
 export async function createCatalogueDatabase(overrides) {

@@ -1,3 +1,4 @@
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { completeJob } from '@/utils/jobs/job-completion-repository';
 import { saveJobEdits } from '@/utils/jobs/job-edit-repository';
 import { findFullJob } from '@/utils/jobs/job-repository';
@@ -5,7 +6,6 @@ import { startJob } from '@/utils/jobs/save-to-job-repository';
 import { EMPTY_BADGE_READING } from '@/utils/scan/scan-record';
 import { buildBoilerModel } from './build-boiler-model';
 import { createInMemoryStorage } from './create-in-memory-storage';
-import { createMigratedDatabase } from './create-migrated-database';
 
 /** Markup, quotes, wildcards, slashes, an emoji, and Welsh and Polish letters. */
 export const SPECIAL_CHARACTER_TEXT = `<script>"Tŷ" O'Łąka</script> 100%_ a/b\\c 🔥`;

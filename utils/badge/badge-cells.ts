@@ -1,6 +1,6 @@
 import { compact, minBy, uniq } from 'es-toolkit';
+import type { TextBox } from '@/utils/ocr/straighten-lines';
 import { findLabels, type LabelKind } from './badge-labels';
-import type { TextBox } from './straighten-lines';
 
 /** A phrase that holds at most one label, at its start. */
 export interface BadgeCell extends TextBox {

@@ -1,4 +1,4 @@
-import { buildTolerantPattern } from './ocr-text';
+import { buildTolerantPattern } from '@/utils/ocr/ocr-text';
 
 /** 'otherNumber' marks a number that must not be taken for a GC number or a serial number. */
 export type LabelKind = 'gcNumber' | 'serial' | 'fdCode' | 'gasSetting' | 'otherNumber' | 'manufacturer' | 'model';

@@ -1,4 +1,4 @@
-import { buildTolerantPattern } from './ocr-text';
+import { buildTolerantPattern } from '@/utils/ocr/ocr-text';
 
 /** Range names that only one make uses. They identify the model's line, and the make when its logo is not text. */
 const RANGE_NAMES_BY_MANUFACTURER = {

@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { findGcNumbers, matchGcNumberFormat } from '@/utils/catalogue/gc-number';
+import { repairDigits } from '@/utils/ocr/ocr-text';
 import { findValueCells, listValueCells, type BadgeCell } from './badge-cells';
 import { getGcSeries, listGcSeries } from './manufacturer-conventions';
-import { repairDigits } from './ocr-text';
 import { findGasTypes } from './read-gas-setting';
 
 export interface GcCandidate {

@@ -1,4 +1,5 @@
-import { arrangeRows } from './arrange-rows';
+import { arrangeRows } from '@/utils/ocr/arrange-rows';
+import type { TextLine } from '@/utils/ocr/text-line';
 import { splitIntoCells } from './badge-cells';
 import type { BadgeReading } from './badge-fields';
 import { readFdCode } from './read-fd-code';
@@ -6,7 +7,6 @@ import { readGcNumber } from './read-gc-number';
 import { readManufacturer } from './read-manufacturer';
 import { readModel } from './read-model';
 import { readSerial } from './read-serial';
-import type { TextLine } from './text-line';
 
 /**
  * Reads a data badge from its recognised lines, in any order and at any angle, and from the barcodes in the same photo.

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
-import { getFdCodeFromSerial } from '@/utils/manufacture-date/get-boiler-age';
+import { getFdCodeFromSerial } from '@/utils/manufacture-date/serial-number';
+import { repairDigits } from '@/utils/ocr/ocr-text';
 import { findValueCells, type BadgeCell } from './badge-cells';
-import { repairDigits } from './ocr-text';
 
 /** Returns the printed FD code, or else the second group of a serial number with Worcester's 4-3-6-10 layout. */
 export function readFdCode(cells: BadgeCell[], serial: string | null): string | null {

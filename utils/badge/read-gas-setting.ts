@@ -1,9 +1,9 @@
 import { compact, takeWhile } from 'es-toolkit';
 import type { GasType } from '@/utils/catalogue/boiler-model';
 import { matchGcNumberFormat } from '@/utils/catalogue/gc-number';
-import { arrangeRows } from './arrange-rows';
+import { getSoleValue } from '@/utils/get-sole-value';
+import { arrangeRows } from '@/utils/ocr/arrange-rows';
 import { findColumnNeighbor, splitIntoCells, type BadgeCell } from './badge-cells';
-import { getSoleValue } from './get-sole-value';
 
 /** The first group matches natural gas. */
 const GAS_NAME =

@@ -1,8 +1,8 @@
 import { compact, groupBy, maxBy, minBy, takeRightWhile, uniq } from 'es-toolkit';
 import type { GasType } from '@/utils/catalogue/boiler-model';
+import { getSoleValue } from '@/utils/get-sole-value';
 import { findRowNeighbor, isSameColumn, type BadgeCell } from './badge-cells';
 import { findGcCandidates, type GcCandidate } from './find-gc-candidates';
-import { getSoleValue } from './get-sole-value';
 import { findGasTypes, findSoleGasType, hasGcNumberFormat, readGasSetting } from './read-gas-setting';
 
 /** Returns the badge's GC number; of several, the one for the gas that the boiler is set for. */

@@ -1,9 +1,8 @@
 import { compact, escapeRegExp, orderBy } from 'es-toolkit';
-import { OWNER_BY_MANUFACTURER } from '@/utils/catalogue/manufacturer-owners';
-import { COMMON_MANUFACTURERS, normalizeManufacturer } from '@/utils/catalogue/manufacturers';
+import { OWNER_BY_MANUFACTURER, COMMON_MANUFACTURERS, normalizeManufacturer } from '@/utils/catalogue/manufacturers';
+import { buildTolerantPattern } from '@/utils/ocr/ocr-text';
 import { findValueCells, type BadgeCell } from './badge-cells';
 import { findRangeManufacturer } from './boiler-ranges';
-import { buildTolerantPattern } from './ocr-text';
 
 /** Makes that are printed in several ways, or whose name is also an ordinary word ("mains", "main burner"). */
 const NAME_PATTERN_OVERRIDES: Record<string, string> = {

@@ -1,8 +1,8 @@
 import { clamp, maxBy, medianBy } from 'es-toolkit';
+import { repairDigits } from '@/utils/ocr/ocr-text';
 import { findColumnNeighbor, findRowNeighbor, findValueCells, type BadgeCell } from './badge-cells';
 import { findRangeManufacturer } from './boiler-ranges';
 import { hasOnlyModelWords } from './manufacturer-conventions';
-import { repairDigits } from './ocr-text';
 import { removeManufacturer } from './read-manufacturer';
 
 const MAX_NAME_LENGTH = 60;

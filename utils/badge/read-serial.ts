@@ -1,10 +1,10 @@
 import { compact, minBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
-import { parseBarcodePayload } from '@/utils/catalogue/parse-barcode-payload';
+import { getSoleValue } from '@/utils/get-sole-value';
 import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
+import { repairDigits } from '@/utils/ocr/ocr-text';
+import { parseBarcodePayload } from '@/utils/scan/parse-barcode-payload';
 import { findValueCells, type BadgeCell } from './badge-cells';
-import { getSoleValue } from './get-sole-value';
-import { repairDigits } from './ocr-text';
 import { findKnownFormatSerial, isDamagedKnownFormat } from './serial-formats';
 
 const MIN_DIGIT_COUNT = 5;
@@ -13,8 +13,8 @@ const MIN_UNLABELLED_DIGIT_COUNT = 15;
 const MAX_SERIAL_LENGTH = 40;
 const MAX_PAYLOAD_COUNT = 10;
 const MAX_PAYLOAD_LENGTH = 500;
-/** The share of a barcode's characters that OCR may have misread or lost in the printed copy. */
-const MAX_MISREAD_SHARE = 0.4;
+/** The fraction of a barcode's characters that OCR may have misread or lost in the printed copy. */
+const MAX_MISREAD_FRACTION = 0.4;
 
 /** Prefers a barcode, which has error detection, but only one that is shown to hold the serial: others hold a URL. */
 export function readSerial(cells: BadgeCell[], barcodePayloads: string[], manufacturer: string | null): string | null {
@@ -80,10 +80,10 @@ function findDeclaredSerial(payload: string): string | null {
 }
 
 function findSimilarCode(codes: string[], printedText: string): string | null {
-  const getMisreadShare = (code: string): number =>
+  const getMisreadFraction = (code: string): number =>
     distance(normalizeSerialNumber(code), normalizeSerialNumber(printedText)) / normalizeSerialNumber(code).length;
-  const code = minBy(codes, getMisreadShare);
-  return code !== undefined && getMisreadShare(code) <= MAX_MISREAD_SHARE ? code : null;
+  const code = minBy(codes, getMisreadFraction);
+  return code !== undefined && getMisreadFraction(code) <= MAX_MISREAD_FRACTION ? code : null;
 }
 
 /** A code that is also printed without a label is the serial, unless it is as long as a GC, article or EAN number. */

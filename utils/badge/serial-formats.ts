@@ -1,5 +1,5 @@
 import { normalizeSerialNumber } from '@/utils/manufacture-date/serial-number';
-import { repairDigits, repairLetters } from './ocr-text';
+import { repairDigits, repairLetters } from '@/utils/ocr/ocr-text';
 
 interface SerialFormat {
   manufacturers: string[];

@@ -4,10 +4,10 @@ export const gasTypeSchema = z.enum(['natural gas', 'LPG']);
 export type GasType = z.infer<typeof gasTypeSchema>;
 
 /** 'regular or system' is for a source, such as the PCDB, that does not distinguish the two. */
-export const boilerTypeSchema = z.enum(['combi', 'system', 'regular', 'regular or system', 'back boiler', 'cpsu']);
+const boilerTypeSchema = z.enum(['combi', 'system', 'regular', 'regular or system', 'back boiler', 'cpsu']);
 export type BoilerType = z.infer<typeof boilerTypeSchema>;
 
-export const gcNumberSchema = z.string().regex(/^4[147]-\d{3}-\d{2}$/);
+const gcNumberSchema = z.string().regex(/^4[147]-\d{3}-\d{2}$/);
 
 export const boilerModelSchema = z.object({
   id: z.string().min(1),

@@ -5,7 +5,8 @@ import type { CatalogueDocument } from '@/utils/documents/catalogue-document';
 import type { FdRule } from '@/utils/manufacture-date/fd-rule';
 import type { BoilerModel } from './boiler-model';
 import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
-import { buildSearchColumns, getManufacturerRank } from './search-columns';
+import { getManufacturerRank } from './manufacturers';
+import { buildSearchColumns } from './search-columns';
 
 interface TimestampedRow {
   id: string;
@@ -103,7 +104,7 @@ export async function hideBoilerModels(database: AppDatabase, ids: string[]): Pr
   }
 }
 
-export async function deleteDocuments(database: AppDatabase, ids: string[]): Promise<void> {
+export async function deleteCatalogueDocuments(database: AppDatabase, ids: string[]): Promise<void> {
   for (const batch of chunk(ids, ROWS_PER_STATEMENT)) {
     await database.deleteFrom('documents').where('id', 'in', batch).execute();
   }
@@ -114,4 +115,19 @@ export async function clearCatalogue(database: AppDatabase): Promise<void> {
   await database.updateTable('boilerModels').set({ isHidden: 1 }).execute();
   await database.deleteFrom('documents').execute();
   await database.deleteFrom('fdRules').execute();
+}
+
+export interface CatalogueStatus {
+  modelCount: number;
+  /** When a sync last finished, or null before the first. */
+  syncedAt: string | null;
+}
+
+export async function getCatalogueStatus(database: AppDatabase): Promise<CatalogueStatus> {
+  const { syncedAt } = await getCatalogueState(database);
+  const { modelCount } = await database
+    .selectFrom('visibleBoilerModels')
+    .select(({ fn }) => fn.countAll<number>().as('modelCount'))
+    .executeTakeFirstOrThrow();
+  return { modelCount, syncedAt };
 }

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { getSoleValue } from '@/utils/get-sole-value';
 
 export interface GcNumberMatch {
   /** As NN-NNN-NN. */
@@ -37,8 +38,7 @@ export function findGcNumbers(text: string): string[] {
 
 /** Returns the GC number in a typed field as NN-NNN-NN, or null unless `text` holds exactly one. */
 export function parseGcNumber(text: string): string | null {
-  const [gcNumber, ...otherGcNumbers] = findGcNumbers(text);
-  return gcNumber !== undefined && otherGcNumbers.length === 0 ? gcNumber : null;
+  return getSoleValue(findGcNumbers(text));
 }
 
 /** Whether the rest of its line shows that a match is an article, CE, phone or serial number, or part of one. */

@@ -58,6 +58,13 @@ const ALIASES_BY_MANUFACTURER = {
   'Worcester Bosch': ['Worcester', 'Worcester Heat Systems', 'Bosch', 'Bosch Thermotechnology'],
 };
 
+/** The badges of these makes can name the company that owns them. */
+export const OWNER_BY_MANUFACTURER = new Map([
+  ['Glow-worm', 'Vaillant'],
+  ['Potterton', 'Baxi'],
+  ['Main', 'Baxi'],
+]);
+
 const IGNORED_WORD_PATTERN = /\b(and|boilers|bv|group|heating|limited|ltd|products|spa|srl|uk)\b/g;
 
 const MANUFACTURER_BY_KEY = new Map([
@@ -78,4 +85,9 @@ function getManufacturerKey(name: string): string {
 /** Returns the catalogue's spelling of a make. An unknown make is only trimmed. */
 export function normalizeManufacturer(name: string): string {
   return MANUFACTURER_BY_KEY.get(getManufacturerKey(name)) ?? name.trim();
+}
+
+export function getManufacturerRank(manufacturer: string): number {
+  const index = COMMON_MANUFACTURERS.indexOf(manufacturer);
+  return index === -1 ? COMMON_MANUFACTURERS.length : index;
 }

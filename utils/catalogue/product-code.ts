@@ -17,9 +17,15 @@ export function normalizeProductCode(code: string): string {
   return /^(\d{8}|\d{12,13})$/.test(characters) ? characters.padStart(GTIN_LENGTH, '0') : characters;
 }
 
-function getSerialProductCode(serial: string): string | null {
+export function getSerialProductCode(serial: string): string | null {
   const parts = parseSerialNumber(serial);
   return parts && 'productCode' in parts ? parts.productCode : null;
+}
+
+/** True when `serial` holds a product number, and a model's known `productCodes` lack it. */
+export function isOtherProductSerial(serial: string, productCodes: string[]): boolean {
+  const code = getSerialProductCode(serial);
+  return code !== null && productCodes.length > 0 && !productCodes.map(normalizeProductCode).includes(code);
 }
 
 /**

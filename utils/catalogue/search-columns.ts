@@ -1,6 +1,6 @@
 import { difference, uniq } from 'es-toolkit';
 import type { BoilerModel } from './boiler-model';
-import { COMMON_MANUFACTURERS } from './manufacturers';
+import { getManufacturerRank } from './manufacturers';
 import { normalizeProductCode } from './product-code';
 import { isNumberToken, joinAdjacentWords, tokenizeText } from './tokenize';
 
@@ -36,11 +36,6 @@ export function formatGcToken(gcNumber: string): string {
 
 export function formatProductCodeToken(normalizedCode: string): string {
   return `@${normalizedCode}`;
-}
-
-export function getManufacturerRank(manufacturer: string): number {
-  const index = COMMON_MANUFACTURERS.indexOf(manufacturer);
-  return index === -1 ? COMMON_MANUFACTURERS.length : index;
 }
 
 export function buildSearchColumns({ manufacturer, model, gcNumber, barcodeCodes, fuel }: BoilerModel): SearchColumns {

@@ -17,6 +17,7 @@ export function containsAnyText(column: TextColumn, texts: string[]): RawBuilder
 
 export function countContainedTexts(column: TextColumn, texts: string[]): RawBuilder<number> {
   const conditions = texts.map((text) => containsText(column, text));
+  // 0.0 makes the sum REAL, so that dividing it does not truncate.
   return sql`(${sql.join([...conditions, sql`0.0`], sql` + `)})`;
 }
 

@@ -4,7 +4,7 @@ import type { CatalogueChanges } from '@/utils/api/catalogue-changes';
 import type { AppDatabase } from '@/utils/database/app-database';
 import {
   clearCatalogue,
-  deleteDocuments,
+  deleteCatalogueDocuments,
   getCatalogueState,
   hideBoilerModels,
   updateCatalogueState,
@@ -15,12 +15,6 @@ import {
 
 export type SyncResult = { kind: 'SYNCED'; changedRowCount: number } | ApiFailure;
 
-export interface CatalogueStatus {
-  modelCount: number;
-  /** When a sync last finished, or null before the first. */
-  syncedAt: string | null;
-}
-
 type CatalogueClient = Pick<ApiClient, 'getCatalogueChanges'>;
 
 function countChangedRows(page: CatalogueChanges): number {
@@ -30,7 +24,7 @@ function countChangedRows(page: CatalogueChanges): number {
 
 async function applyPage(transaction: AppDatabase, page: CatalogueChanges, nowMs: number): Promise<void> {
   await hideBoilerModels(transaction, page.deletedBoilerModelIds);
-  await deleteDocuments(transaction, page.deletedDocumentIds);
+  await deleteCatalogueDocuments(transaction, page.deletedDocumentIds);
   await upsertBoilerModels(transaction, page.boilerModels);
   await upsertDocuments(transaction, page.documents);
   await upsertFdRules(transaction, page.fdRules);
@@ -83,8 +77,7 @@ export async function syncCatalogue(
     const response = await apiClient.getCatalogueChanges(sinceVersion);
     if (response.kind !== 'OK') return response;
     const page = response.data;
-    const isReset = page.isReset ?? page.catalogueVersion < sinceVersion;
-    if (isReset) return replaceCatalogue(database, apiClient, getNowMs, page);
+    if (page.isReset) return replaceCatalogue(database, apiClient, getNowMs, page);
     if (!isNextPage(page, sinceVersion)) return { kind: 'INVALID_RESPONSE' };
 
     await database.transaction().execute((transaction) => applyPage(transaction, page, getNowMs()));
@@ -92,13 +85,4 @@ export async function syncCatalogue(
     if (!page.hasMore) return { kind: 'SYNCED', changedRowCount };
     sinceVersion = page.catalogueVersion;
   }
-}
-
-export async function getCatalogueStatus(database: AppDatabase): Promise<CatalogueStatus> {
-  const { syncedAt } = await getCatalogueState(database);
-  const { modelCount } = await database
-    .selectFrom('visibleBoilerModels')
-    .select(({ fn }) => fn.countAll<number>().as('modelCount'))
-    .executeTakeFirstOrThrow();
-  return { modelCount, syncedAt };
 }

@@ -21,7 +21,7 @@ const GAS_SUFFIX = /([HNP])-GB(?:\)? ?R\d)?/g;
 
 /** Rewrites the codes in a model name, upper-cased, as the words that are printed on the boiler's case. */
 export function expandTypeCodes(name: string): string {
-  const text = name.toUpperCase().replace(GAS_SUFFIX, (_suffix, gas) => (gas === 'P' ? ' LPG ' : ' NG '));
+  const text = name.toUpperCase().replace(GAS_SUFFIX, (_suffix, gas: string) => (gas === 'P' ? ' LPG ' : ' NG '));
   const match = WORCESTER_TYPE_CODE.exec(text);
   if (!match) return text;
 

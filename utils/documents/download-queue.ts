@@ -48,7 +48,7 @@ export function createDownloadQueue(options: DownloadQueueOptions): DownloadQueu
   }
 
   const drainQueue = limitAsync(async () => {
-    // Nothing is downloading now, so such a row was left by a killed app or a failed database write.
+    // A row still in state 'downloading' was left by a killed app or a failed database write.
     await finishActiveDownload(database, 'INTERRUPTED');
     if (!hasRecovered) await recoverDocuments(options);
     hasRecovered = true;
@@ -64,12 +64,13 @@ export function createDownloadQueue(options: DownloadQueueOptions): DownloadQueu
 
   return {
     processDownloads: async () => {
+      // Captured before the await, so that a later download is not aborted.
       const controller = activeController;
       if (!(await hasActiveDownload(database))) controller?.abort();
       await drainQueue();
     },
-    setPaused: (isNowPaused) => {
-      isPaused = isNowPaused;
+    setPaused: (shouldPause) => {
+      isPaused = shouldPause;
       if (isPaused) activeController?.abort();
     },
   };

@@ -1,5 +1,5 @@
 import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
-import { getManufacturerRank } from '@/utils/catalogue/search-columns';
+import { getManufacturerRank } from '@/utils/catalogue/manufacturers';
 import type { AppDatabase } from '@/utils/database/app-database';
 import { isDownloadPending, isOutdated, isStored, needsDownload, type LibraryDocument } from './library-document';
 import { getUsedBytes, listDistinctDocuments } from './library-repository';

@@ -1,4 +1,5 @@
 import type { GasType } from '@/utils/catalogue/boiler-model';
+import type { Fact } from '@/utils/text/fact';
 import { GAS_PROPERTIES } from './gas-properties';
 import type { GasRateResult, MeterType } from './gas-rate-test';
 
@@ -47,7 +48,7 @@ function getDeviationFlag(deviationPct: number, isConfirmed: boolean): GasRateFl
 }
 
 /** Every figure of a result except net kW, outputs first. A figure that the test lacks has a null value. */
-export function listGasRateFacts(result: GasRateResult): { label: string; value: string | null }[] {
+export function listGasRateFacts(result: GasRateResult): Fact[] {
   const { startReading, endReading, dialVolumeFt3, expectedNetKw, deviationPct } = result;
   const unit = METER_UNITS[result.meterType];
   return [

@@ -1,8 +1,8 @@
 import { maxBy, meanBy } from 'es-toolkit';
-import { arrangeRows } from '@/utils/badge/arrange-rows';
-import { repairDigits } from '@/utils/badge/ocr-text';
-import type { TextBox } from '@/utils/badge/straighten-lines';
-import type { TextLine } from '@/utils/badge/text-line';
+import { arrangeRows } from '@/utils/ocr/arrange-rows';
+import { repairDigits } from '@/utils/ocr/ocr-text';
+import type { TextBox } from '@/utils/ocr/straighten-lines';
+import type { TextLine } from '@/utils/ocr/text-line';
 import { placeEndDecimalPoint } from './decimal-point';
 
 const UNIT_PATTERN = /(m[3?'"]?|ft3?|cu\.?ft)$/i;
@@ -47,8 +47,8 @@ export function parseMeterText(lines: TextLine[], startReading: string | null): 
   const candidates = arrangeRows(lines)
     .flatMap(listRowCandidates)
     .filter(({ reading }) => REGISTER_PATTERN.test(reading));
-  const followOn = candidates.find(
+  const candidateAboveStart = candidates.find(
     ({ reading }) => startReading !== null && placeEndDecimalPoint(reading, startReading),
   );
-  return (followOn ?? maxBy(candidates, ({ height }) => height))?.reading ?? null;
+  return (candidateAboveStart ?? maxBy(candidates, ({ height }) => height))?.reading ?? null;
 }

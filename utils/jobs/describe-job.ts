@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { formatBoilerName, formatBoilerType, formatFuel } from '@/utils/catalogue/describe-boiler';
+import type { Fact } from '@/utils/text/fact';
 import type { ChecklistEntry, ChecklistResult } from './checklist-entry';
 import { isUnsafe, type Job, type JobStatus, type JobType, type SafetyOutcome, type UnsafeOutcome } from './job';
 import type { JobBoiler } from './job-boiler';
@@ -65,7 +66,7 @@ function formatBoilerAge({ dates, note, warning }: NonNullable<Job['boilerAge']>
 }
 
 /** The facts of a completed job's boiler. An unknown fact has a null value. */
-export function listBoilerFacts(job: Job): { label: string; value: string | null }[] {
+export function listBoilerFacts(job: Job): Fact[] {
   const { boiler, boilerAge, serial, fdCode } = job;
   return [
     { label: 'Model', value: formatJobBoiler(job) },

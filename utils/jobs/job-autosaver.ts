@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { limitAsync, noop } from 'es-toolkit';
 import type { FullJob } from './job';
 import { saveJobEdits } from './job-edit-repository';
 import { copyJobFormValues, getJobEdits, type JobFormValues } from './job-form';
@@ -29,7 +29,6 @@ export function createJobAutosaver(
 ): JobAutosaver {
   const { settingsStorage } = services;
   let saved = { values: copyJobFormValues(job), updatedAt: job.updatedAt };
-  let lastSave = Promise.resolve(true);
   const hasUnsavedEdits = (): boolean => getJobEdits(saved.values, getFormValues()) !== null;
 
   async function writeUnsavedEdits(): Promise<boolean> {
@@ -49,10 +48,7 @@ export function createJobAutosaver(
     // The database write that follows decides whether the edit is reported as saved.
     journalEdits: () => void writeJournal(settingsStorage, job.id, getFormValues()).catch(noop),
 
-    saveEdits: () => {
-      lastSave = lastSave.then(writeUnsavedEdits).catch(() => false);
-      return lastSave;
-    },
+    saveEdits: limitAsync(() => writeUnsavedEdits().catch(() => false), 1),
 
     discardEdits: () => void deleteJournal(settingsStorage, job.id).catch(noop),
 

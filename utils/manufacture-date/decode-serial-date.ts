@@ -19,7 +19,7 @@ export const SERIAL_DATE_RULES = [
 
 type SerialDateRule = (typeof SERIAL_DATE_RULES)[number];
 
-export function findSerialDateRule(manufacturer: string): SerialDateRule | undefined {
+function findSerialDateRule(manufacturer: string): SerialDateRule | undefined {
   return SERIAL_DATE_RULES.find((rule) => rule.manufacturer.toLowerCase() === manufacturer.toLowerCase());
 }
 

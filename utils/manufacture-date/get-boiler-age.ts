@@ -3,7 +3,7 @@ import { isInProductionYears, type ProductionYears } from '@/utils/catalogue/pro
 import { decodeFdCode, type FdDate } from './decode-fd-code';
 import { decodeSerialDate, type SerialDate } from './decode-serial-date';
 import type { FdRule } from './fd-rule';
-import { parseSerialNumber } from './serial-number';
+import { getFdCodeFromSerial } from './serial-number';
 
 export interface AgeEvidence {
   manufacturer: string | null;
@@ -24,12 +24,6 @@ export function findFdRule(
 ): FdRule | undefined {
   if (boilerModel) return fdRules.find((rule) => rule.id === boilerModel.fdRuleId);
   return fdRules.find((rule) => rule.manufacturer === normalizeManufacturer(manufacturer ?? ''));
-}
-
-/** Returns the second group of a serial number with Worcester's 4-3-6-10 layout. */
-export function getFdCodeFromSerial(serial: string | null): string | null {
-  const parts = parseSerialNumber(serial ?? '');
-  return parts?.layout === 'WORCESTER' ? parts.fdCode : null;
 }
 
 /** Dates a boiler by its FD code where the make uses one, and otherwise by its serial number. */

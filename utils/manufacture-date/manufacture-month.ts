@@ -1,3 +1,4 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { formatCount } from '@/utils/text/format-count';
 
@@ -9,8 +10,7 @@ export interface ManufactureMonth {
 
 /** Whole months from the first of the month to `nowMs`; negative for a future month. */
 export function getAgeInMonths({ year, month }: ManufactureMonth, nowMs: number): number {
-  const now = new Date(nowMs);
-  return (now.getFullYear() - year) * 12 + (now.getMonth() + 1 - month);
+  return differenceInCalendarMonths(nowMs, new Date(year, month - 1));
 }
 
 /** Example: "March 2025". */

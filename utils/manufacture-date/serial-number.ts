@@ -28,12 +28,10 @@ export function parseSerialNumber(serial: string): SerialNumberParts | null {
   return null;
 }
 
-/** True when `serial` holds a product number, and a model's known `productCodes` lack it. */
-export function isOtherProductSerial(serial: string, productCodes: string[]): boolean {
-  const parts = parseSerialNumber(serial);
-  return (
-    parts !== null && 'productCode' in parts && productCodes.length > 0 && !productCodes.includes(parts.productCode)
-  );
+/** Returns the second group of a serial number with Worcester's 4-3-6-10 layout. */
+export function getFdCodeFromSerial(serial: string | null): string | null {
+  const parts = parseSerialNumber(serial ?? '');
+  return parts?.layout === 'WORCESTER' ? parts.fdCode : null;
 }
 
 function parseYearAndWeek(digits: string): { year: number; week: number } {

@@ -6,12 +6,12 @@ export interface FrameGeometry {
   frame: Size;
 }
 
-const FRAME_SHARE_OF_VIEW = 0.88;
+const FRAME_FRACTION_OF_VIEW = 0.88;
 /** Android's preview and photo may differ in shape, so the crop keeps a margin around the frame. */
 const CROP_MARGIN_FACTOR = 1.15;
 
 export function getFrameGeometry(view: Size, frameAspectRatio: number): FrameGeometry {
-  const width = FRAME_SHARE_OF_VIEW * Math.min(view.width, view.height * frameAspectRatio);
+  const width = FRAME_FRACTION_OF_VIEW * Math.min(view.width, view.height * frameAspectRatio);
   return { view, frame: { width, height: width / frameAspectRatio } };
 }
 

@@ -30,7 +30,7 @@ function findLayoutProblems() {
   for (const text of Array.from(document.querySelectorAll('[dir]')).filter(isDisplayed)) {
     const isClipped = text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1;
     if (isClipped && text.tagName !== 'INPUT') problems.push(`"${text.textContent}" is clipped`);
-    if (parseFloat(getComputedStyle(text).fontSize) < 14) problems.push(`"${text.textContent}" is under 14 sp`);
+    if (parseFloat(getComputedStyle(text).fontSize) < 16) problems.push(`"${text.textContent}" is under 16 sp`);
   }
   return problems;
 }

@@ -1,10 +1,10 @@
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { createFakeApi } from '@/dev/fakes/fake-api';
 import { createFakeFileExporter } from '@/dev/fakes/fake-file-exporter';
 import { FakePdfView } from '@/dev/fakes/fake-pdf-view';
 import { createInMemoryFileStore } from '@/dev/fakes/in-memory-file-store';
 import { createNetworkSwitches } from '@/dev/fakes/network-switches';
 import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
 import { createApiClient } from '@/utils/api/api-client';
 import { createFakeImageProcessor } from './fake-image-processor';
 import { createFakeTimerAlerter } from './fake-timer-alerter';

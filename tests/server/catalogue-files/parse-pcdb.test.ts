@@ -1,22 +1,6 @@
 import fc from 'fast-check';
 import { isPcdbFile, parsePcdb } from '@/server/catalogue-files/parse-pcdb';
-
-/** A fictitious line of the boiler table, with its 61 fields. */
-function buildLine({
-  productIndex = '000123',
-  status = '0',
-  brand = 'Testmake',
-  modelName = 'Combi',
-  qualifier = '30',
-  boilerId = '47-999-01',
-  years = '2015,2019',
-  fuel = '1',
-  mainType = '2',
-  outputs = '24,24',
-} = {}) {
-  const identity = `${productIndex},000001,${status},2020/Jan/01 09:00,Test Ltd,${brand},${modelName},${qualifier}`;
-  return `${identity},${boilerId},${years},${fuel},2,1,${mainType},0,,,2,2,2,${outputs}${','.repeat(38)}`;
-}
+import { buildPcdbLine } from '@/tests/support/build-pcdb-file';
 
 function parseLines(...lines) {
   return parsePcdb(Buffer.from(lines.join('\r\n'), 'latin1'));
@@ -27,11 +11,11 @@ function parseTable(...boilerLines) {
 }
 
 function parseModel(fields) {
-  return parseTable(buildLine(fields)).rows[0].boilerModel;
+  return parseTable(buildPcdbLine(fields)).rows[0].boilerModel;
 }
 
 test('reads a boiler row', () => {
-  expect(parseTable('# A comment', buildLine()).rows).toEqual([
+  expect(parseTable('# A comment', buildPcdbLine()).rows).toEqual([
     {
       lineNumber: 4,
       boilerModel: {
@@ -58,11 +42,13 @@ test('decodes Latin-1', () => {
 });
 
 test('splits at a bare LF in a CRLF file', () => {
-  expect(parseTable(`${buildLine({ productIndex: '1' })}\n${buildLine({ productIndex: '2' })}`).rows).toHaveLength(2);
+  expect(
+    parseTable(`${buildPcdbLine({ productIndex: '1' })}\n${buildPcdbLine({ productIndex: '2' })}`).rows,
+  ).toHaveLength(2);
 });
 
 test('reads both boiler tables and no table between them', () => {
-  const [first, second, third] = ['1', '2', '3'].map((productIndex) => buildLine({ productIndex }));
+  const [first, second, third] = ['1', '2', '3'].map((productIndex) => buildPcdbLine({ productIndex }));
 
   const file = parseLines('$105,210', first, '$122,224', second, '$105,210', third, '$999');
 
@@ -122,17 +108,19 @@ test.each([
   [{ brand: '' }, 'the brand or the model name is empty'],
   [{ modelName: 'Combi, large' }, 'expected 61 fields, found 62'],
 ])('skips a row with %j', (fields, expectedReason) => {
-  expect(parseTable(buildLine(fields)).skippedRows).toEqual([{ lineNumber: 3, reason: expectedReason }]);
+  expect(parseTable(buildPcdbLine(fields)).skippedRows).toEqual([{ lineNumber: 3, reason: expectedReason }]);
 });
 
 test('refuses an unknown format of the boiler table', () => {
-  expect(parseLines('$105,211', buildLine(), '$999').reason).toBe(
+  expect(parseLines('$105,211', buildPcdbLine(), '$999').reason).toBe(
     'the boiler table on line 1 has format "211"; only 210 (SAP 2012) is supported',
   );
 });
 
 test('refuses a truncated file', () => {
-  expect(parseLines('$105,210', buildLine()).reason).toBe('the file is truncated: its end marker ($999) is missing');
+  expect(parseLines('$105,210', buildPcdbLine()).reason).toBe(
+    'the file is truncated: its end marker ($999) is missing',
+  );
 });
 
 test('refuses a file without a boiler table', () => {
@@ -142,7 +130,7 @@ test('refuses a file without a boiler table', () => {
 test('reads or skips a row, whatever its names hold', () => {
   fc.assert(
     fc.property(fc.record({ brand: fc.string(), modelName: fc.string(), qualifier: fc.string() }), (fields) => {
-      const file = parseTable(buildLine(fields));
+      const file = parseTable(buildPcdbLine(fields));
       expect(file.rows.length + file.skippedRows.length).toBe(1);
     }),
   );

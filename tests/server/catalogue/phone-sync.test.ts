@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { changeCatalogue } from '@/server/catalogue/change-catalogue';
 import { saveSourceModels } from '@/server/catalogue/source-repository';
 import { buildTestApp } from '@/tests/server/support/test-app';
 import { NOW_MS, setUpTestCatalogue } from '@/tests/server/support/test-catalogue';
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
 import { createApiClient } from '@/utils/api/api-client';
 import { syncCatalogue } from '@/utils/catalogue/sync-catalogue';
 

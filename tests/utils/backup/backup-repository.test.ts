@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import backupFixture from '@/tests/fixtures/backup-version-1.json';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
 import { listRows } from '@/tests/support/database-controls';
 import {
   buildScanRecord,

@@ -1,9 +1,8 @@
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
 import { applySeedCatalogue } from '@/utils/catalogue/apply-seed-catalogue';
-import { findBoilerModel, listFdRules } from '@/utils/catalogue/catalogue-repository';
+import { getCatalogueStatus, findBoilerModel, listFdRules } from '@/utils/catalogue/catalogue-repository';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
-import { getCatalogueStatus } from '@/utils/catalogue/sync-catalogue';
 
 let database;
 

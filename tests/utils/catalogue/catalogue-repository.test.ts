@@ -6,7 +6,7 @@ import {
   listManufacturers,
   upsertBoilerModels,
 } from '@/utils/catalogue/catalogue-repository';
-import { searchBoilers } from '@/utils/catalogue/search-boilers';
+import { searchBoilers } from '@/utils/search/search-boilers';
 
 test('findBoilerModel returns null for an unknown id', async () => {
   expect(await findBoilerModel(await createCatalogueDatabase([]), 'unknown')).toBeNull();

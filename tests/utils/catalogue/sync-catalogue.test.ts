@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
 import { buildCatalogueChanges } from '@/tests/support/build-catalogue-changes';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
 import { setUpLoopbackServer } from '@/tests/support/set-up-loopback-server';
 import { createApiClient } from '@/utils/api/api-client';
 import { applySeedCatalogue } from '@/utils/catalogue/apply-seed-catalogue';
-import { findBoilerModel, listFdRules } from '@/utils/catalogue/catalogue-repository';
-import { searchBoilers } from '@/utils/catalogue/search-boilers';
+import { getCatalogueStatus, findBoilerModel, listFdRules } from '@/utils/catalogue/catalogue-repository';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
-import { getCatalogueStatus, syncCatalogue } from '@/utils/catalogue/sync-catalogue';
+import { syncCatalogue } from '@/utils/catalogue/sync-catalogue';
+import { searchBoilers } from '@/utils/search/search-boilers';
 
 const EARLIER = '2025-01-01T00:00:00.000Z';
 const LATER = '2026-01-01T00:00:00.000Z';
@@ -217,7 +217,7 @@ describe('a failed sync', () => {
 
 describe('a server restored to an earlier version', () => {
   const restoredModel = buildBoilerModel({ id: 'a', model: 'a restored', updatedAt: EARLIER });
-  const firstPage = { catalogueVersion: 5, hasMore: true, boilerModels: [restoredModel] };
+  const firstPage = { catalogueVersion: 5, hasMore: true, isReset: true, boilerModels: [restoredModel] };
   const lastPage = { catalogueVersion: 9, boilerModels: buildModels('c') };
 
   beforeEach(() =>
@@ -248,7 +248,7 @@ describe('a server restored to an earlier version', () => {
     expect(await syncWithServer({ 9: { catalogueVersion: 9 } })).toEqual({ kind: 'SYNCED', changedRowCount: 0 });
   });
 
-  test('is also recognised by isReset, when its version is the higher one', async () => {
+  test('replaces the catalogue when its version is the higher one', async () => {
     await syncWithServer({ 100: { ...lastPage, catalogueVersion: 200, isReset: true } });
 
     expect(await listSearchableIds()).toEqual(['c']);

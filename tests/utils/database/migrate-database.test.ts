@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { migrateDatabase } from '@/utils/database/migrate-database';
 
 test('keeps stored rows when it runs again', async () => {

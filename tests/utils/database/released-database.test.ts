@@ -3,11 +3,11 @@ import initSqlJs from 'sql.js';
 import { createInMemoryDatabase } from '@/dev/fakes/in-memory-database';
 import backup from '@/tests/fixtures/backup-version-1.json';
 import { listRecentBoilers } from '@/utils/catalogue/recent-boilers-repository';
-import { searchBoilers } from '@/utils/catalogue/search-boilers';
 import { migrateDatabase } from '@/utils/database/migrate-database';
 import { listModelDocuments } from '@/utils/documents/library-repository';
 import { findFullJob } from '@/utils/jobs/job-repository';
 import { findScanRecord } from '@/utils/scan/scan-record-repository';
+import { searchBoilers } from '@/utils/search/search-boilers';
 
 // The fixture holds the same jobs and scans as the backup fixture, which therefore gives the expected values.
 describe("version 1.0's phone database, after today's migrations", () => {

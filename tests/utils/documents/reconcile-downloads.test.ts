@@ -1,4 +1,4 @@
-import { deleteDocuments } from '@/utils/catalogue/catalogue-repository';
+import { deleteCatalogueDocuments } from '@/utils/catalogue/catalogue-repository';
 import { deleteDocument } from '@/utils/documents/delete-documents';
 import { getDownloadsOverview } from '@/utils/documents/downloads-overview';
 import { isOutdated } from '@/utils/documents/library-document';
@@ -85,7 +85,7 @@ test('a queued request moves to the new version', async () => {
 
 test('a queued document that is withdrawn is not requested', async () => {
   await library.enqueueManuals('manual');
-  await deleteDocuments(library.database, ['manual']);
+  await deleteCatalogueDocuments(library.database, ['manual']);
 
   await library.processDownloads();
 
@@ -96,7 +96,7 @@ test('withdrawing one of two documents that share a file keeps the other readabl
   await library.publishManuals([{ ...VERSION_1, ...OTHER_MODEL }]);
   await library.downloadManuals('manual');
 
-  await deleteDocuments(library.database, ['manual']);
+  await deleteCatalogueDocuments(library.database, ['manual']);
   await library.relaunchApp();
 
   expect(await library.readDocument('other')).toBe('%PDF-version 1');
@@ -106,7 +106,7 @@ describe('when a downloaded document is withdrawn', () => {
   let listedDocument;
   beforeEach(async () => {
     await library.downloadManuals('manual');
-    await deleteDocuments(library.database, ['manual']);
+    await deleteCatalogueDocuments(library.database, ['manual']);
     await library.relaunchApp();
     listedDocument = (await getDownloadsOverview(library.database)).requested[0].documents[0];
   });

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 const readStoredJob = () => findFullJob(services.database, job.id);
-const editElsewhere = (fields) => saveJobEdits(services, job.id, { fields, entries: [] });
+const saveExternalEdit = (fields) => saveJobEdits(services, job.id, { fields, entries: [] });
 
 function editForm(fields) {
   Object.assign(formValues, fields);
@@ -75,7 +75,7 @@ test('the next edit also writes an edit that failed', async () => {
 });
 
 test('does not overwrite a field that only another screen changed', async () => {
-  await editElsewhere({ serial: 'AB1' });
+  await saveExternalEdit({ serial: 'AB1' });
 
   await editForm({ notes: 'A' });
 
@@ -83,20 +83,20 @@ test('does not overwrite a field that only another screen changed', async () => 
 });
 
 test('accepts a job that another screen changed', async () => {
-  await editElsewhere({ serial: 'AB1' });
+  await saveExternalEdit({ serial: 'AB1' });
 
   expect(autosaver.acceptStoredJob(await readStoredJob())).toBe(true);
 });
 
 test('rejects a stored job while the form has an unsaved edit', async () => {
-  await editElsewhere({ serial: 'AB1' });
+  await saveExternalEdit({ serial: 'AB1' });
   formValues.notes = 'Unsaved';
 
   expect(autosaver.acceptStoredJob(await readStoredJob())).toBe(false);
 });
 
 test('rejects a stored job that was read before its last write', async () => {
-  await editElsewhere({ serial: 'AB1' });
+  await saveExternalEdit({ serial: 'AB1' });
   const staleJob = await readStoredJob();
   await editForm({ notes: 'A' });
 

@@ -12,6 +12,8 @@ import { changeJobBoiler, changeJobType, removeGasRateTest, saveJobEdits } from 
 import { deleteJob, findFullJob, listEntries } from '@/utils/jobs/job-repository';
 import { saveToJob } from '@/utils/jobs/save-to-job-repository';
 
+/** The job takes id-1. */
+const FIRST_TEST_ID = 'id-2';
 let services;
 
 beforeEach(async () => {
@@ -22,7 +24,7 @@ describe.each([
   ['saveJobEdits', (jobId) => saveJobEdits(services, jobId, { fields: { notes: 'New' }, entries: [] })],
   ['changeJobType', (jobId) => changeJobType(services, jobId, 'fault')],
   ['changeJobBoiler', (jobId) => changeJobBoiler(services, jobId, buildBoilerModel({ id: 'other' }))],
-  ['removeGasRateTest', (jobId) => removeGasRateTest(services, jobId, 'id-2')],
+  ['removeGasRateTest', (jobId) => removeGasRateTest(services, jobId, FIRST_TEST_ID)],
   ['saveToJob', (jobId) => saveToJob(services, { jobId, gasRateResult: GAS_RATE_RESULT })],
   ['completeJob', (jobId) => completeJob(services, jobId, null)],
 ])('%s', (_name, writeJob) => {

@@ -1,7 +1,8 @@
+import releasedJournal from '@/tests/fixtures/job-journal-1.0.json';
 import { setReadOnly } from '@/tests/support/database-controls';
 import { createJobServices, storeCompletedJob, storeOpenJob } from '@/tests/support/job-builders';
 import { replayJobJournals, writeJournal } from '@/utils/jobs/job-journal-repository';
-import { findJob } from '@/utils/jobs/job-repository';
+import { findFullJob, findJob } from '@/utils/jobs/job-repository';
 
 let services;
 
@@ -55,4 +56,16 @@ test('deletes a damaged journal', async () => {
   await replayJobJournals(services);
 
   expect(await services.settingsStorage.getAllKeys()).toEqual([]);
+});
+
+test("replays version 1.0's journal whole", async () => {
+  const { id } = await storeOpenJob(services);
+  await services.settingsStorage.setItem(`jobJournal:${id}`, JSON.stringify(releasedJournal));
+
+  await replayJobJournals(services);
+
+  expect(await findFullJob(services.database, id)).toMatchObject({
+    ...releasedJournal,
+    entries: expect.arrayContaining([expect.objectContaining({ itemId: 'flue', result: 'fail', note: 'Seal split' })]),
+  });
 });

@@ -5,6 +5,7 @@ import { createFileName } from '@/utils/files/create-file-name';
 import { JOB_TYPE_LABELS, listBoilerFacts } from '@/utils/jobs/describe-job';
 import { getEngineerDetails, type EngineerDetails } from '@/utils/jobs/engineer-details';
 import { getJobDate, type FullJob, type Job } from '@/utils/jobs/job';
+import type { Fact } from '@/utils/text/fact';
 import { formatDate, formatDateTime } from '@/utils/text/format-date';
 import { buildMarkup, type Markup } from './markup';
 import { renderRecordStyles } from './record-styles';
@@ -21,7 +22,7 @@ function renderHeader(subtitle: string, { engineerName, businessName, gasSafeNum
   </header>`;
 }
 
-function renderFacts(title: string, facts: { label: string; value: string | null }[]): Markup {
+function renderFacts(title: string, facts: Fact[]): Markup {
   const rows = facts.map(({ label, value }) => value && buildMarkup`<tr><th>${label}</th><td>${value}</td></tr>`);
   return buildMarkup`<div><h2>${title}</h2><table class="facts">${rows}</table></div>`;
 }

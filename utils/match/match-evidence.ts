@@ -1,15 +1,15 @@
 import { range } from 'es-toolkit';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
 import { findRangeManufacturer } from '@/utils/badge/boiler-ranges';
-import { repairDigits } from '@/utils/badge/ocr-text';
 import { parseGasSetting } from '@/utils/badge/read-gas-setting';
+import type { GasType } from '@/utils/catalogue/boiler-model';
+import { findGcNumbers, matchGcNumberFormat } from '@/utils/catalogue/gc-number';
+import { normalizeManufacturer } from '@/utils/catalogue/manufacturers';
+import { WORD_BY_ABBREVIATION } from '@/utils/catalogue/model-name-words';
+import { findProductCodes, getSerialProductCode } from '@/utils/catalogue/product-code';
+import { VAILLANT_TYPE_CODE } from '@/utils/catalogue/type-codes';
 import { parseSerialNumber } from '@/utils/manufacture-date/serial-number';
-import type { GasType } from './boiler-model';
-import { findGcNumbers, matchGcNumberFormat } from './gc-number';
-import { normalizeManufacturer } from './manufacturers';
-import { WORD_BY_ABBREVIATION } from './model-name-words';
-import { findProductCodes } from './product-code';
-import { VAILLANT_TYPE_CODE } from './type-codes';
+import { repairDigits } from '@/utils/ocr/ocr-text';
 
 /** Text past these lengths, which no badge reaches, is ignored. */
 const MAX_FIELD_LENGTH = 100;
@@ -73,7 +73,7 @@ export function collectMatchEvidence(reading: BadgeReading): MatchEvidence {
 
   const gcNumbers = findGcNumbers(gcField ?? rawText);
   const serialParts = parseSerialNumber(serial);
-  const hasSerialProductCode = serialParts !== null && 'productCode' in serialParts;
+  const hasSerialProductCode = getSerialProductCode(serial) !== null;
   const isOnlyTypeCode = model?.search(VAILLANT_TYPE_CODE) === 0 && findRangeManufacturer(model) === null;
   const name = model === null || isOnlyTypeCode ? findName(rawText) : model;
   return {

@@ -28,12 +28,12 @@ function getOutcomeBadge(outcome: SafetyOutcome): StatusBadgeProps {
   return isUnsafe(outcome) ? { label, icon: 'alert-octagon', tone: 'error' } : { label, icon: 'shield-check-outline' };
 }
 
-interface JobRowProps {
+interface JobCardProps {
   job: Job;
   onSelect: (jobId: string) => void;
 }
 
-export function JobRow({ job, onSelect }: JobRowProps): ReactElement {
+export function JobCard({ job, onSelect }: JobCardProps): ReactElement {
   const address = formatJobAddress(job);
   const detailLines = [formatJobBoiler(job), `${JOB_TYPE_LABELS[job.type]} · ${formatDate(getJobDate(job))}`];
   const badges = compact([

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { createCatalogueDatabase } from '@/tests/support/create-catalogue-database';
 import { hideBoilerModels } from '@/utils/catalogue/catalogue-repository';
-import { matchBoiler } from '@/utils/catalogue/match-boiler';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
+import { matchBoiler } from '@/utils/match/match-boiler';
 
 const EMPTY_READING = { manufacturer: null, model: null, gcNumber: null, serial: null, fdCode: null, rawText: '' };
 const WORCESTER = { manufacturer: 'Worcester Bosch' };

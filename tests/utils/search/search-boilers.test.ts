@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
 import { createCatalogueDatabase } from '@/tests/support/create-catalogue-database';
 import { upsertBoilerModels } from '@/utils/catalogue/catalogue-repository';
-import { searchBoilers } from '@/utils/catalogue/search-boilers';
+import { searchBoilers } from '@/utils/search/search-boilers';
 
 /** Each of `models` is a name, which is also its id, or a model's fields. */
 async function searchIds(models, query, manufacturer = null) {

@@ -1,9 +1,9 @@
 import type { BadgeReading } from '@/utils/badge/badge-fields';
+import { parseGcNumber } from '@/utils/catalogue/gc-number';
+import { parseGs1Elements } from '@/utils/catalogue/gs1';
+import { COMMON_MANUFACTURERS, normalizeManufacturer } from '@/utils/catalogue/manufacturers';
+import { joinAdjacentWords, tokenizeText } from '@/utils/catalogue/tokenize';
 import { parseSerialNumber } from '@/utils/manufacture-date/serial-number';
-import { parseGcNumber } from './gc-number';
-import { parseGs1Elements } from './gs1';
-import { COMMON_MANUFACTURERS, normalizeManufacturer } from './manufacturers';
-import { joinAdjacentWords, tokenizeText } from './tokenize';
 
 const URL_HOST = /^https?:\/\/([^/?#]*)/i;
 const WORD = /[A-Za-z\d][A-Za-z\d-]*/g;

@@ -1,11 +1,15 @@
 import { compact, orderBy, pick, uniqBy } from 'es-toolkit';
 import type { BadgeReading } from '@/utils/badge/badge-fields';
 import { findRangeManufacturer } from '@/utils/badge/boiler-ranges';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { COMMON_MANUFACTURERS } from '@/utils/catalogue/manufacturers';
+import {
+  listModelsByGcNumber,
+  listModelsByProductCode,
+  listModelsBySimilarName,
+} from '@/utils/catalogue/match-candidate-repository';
 import type { AppDatabase } from '@/utils/database/app-database';
 import { assessCandidate, isSameManufacturer, type Assessment } from './assess-candidate';
-import type { BoilerModel } from './boiler-model';
-import { COMMON_MANUFACTURERS } from './manufacturers';
-import { listModelsByGcNumber, listModelsByProductCode, listModelsBySimilarName } from './match-candidate-repository';
 import { collectMatchEvidence, type MatchEvidence } from './match-evidence';
 
 const MAX_CANDIDATE_COUNT = 10;
@@ -38,19 +42,20 @@ function hasExactEvidence({ hasGcNumber, hasProductCode }: Assessment): boolean 
   return hasGcNumber || hasProductCode;
 }
 
-/** Tells whether the name suggests that the code which led to `identified` was misread from `rival`'s badge. */
-function isBetterNamed(rival: Assessment, identified: Assessment): boolean {
-  if (rival.isContradicted || rival.name === null || identified.name === null) return false;
-  if (rival.name.unmatchedTokenCount < identified.name.unmatchedTokenCount) return true;
-  const isCloser = rival.name.relation === 'SAME' && rival.name.similarity > identified.name.similarity;
-  return isCloser && (identified.name.relation === 'PARTIAL' || rival.reason === 'NEAR_GC_NUMBER');
+/** Tells whether the name suggests that the code which led to `identified` was misread from `otherCandidate`'s badge. */
+function hasCloserName(otherCandidate: Assessment, identified: Assessment): boolean {
+  if (otherCandidate.isContradicted || otherCandidate.name === null || identified.name === null) return false;
+  if (otherCandidate.name.unmatchedTokenCount < identified.name.unmatchedTokenCount) return true;
+  const isCloser =
+    otherCandidate.name.relation === 'SAME' && otherCandidate.name.similarity > identified.name.similarity;
+  return isCloser && (identified.name.relation === 'PARTIAL' || otherCandidate.reason === 'NEAR_GC_NUMBER');
 }
 
-function isUndisputed(identified: Assessment, assessments: Assessment[], { gcNumbers }: MatchEvidence): boolean {
+function hasNoConflict(identified: Assessment, assessments: Assessment[], { gcNumbers }: MatchEvidence): boolean {
   const hasOtherGcNumber = gcNumbers.length > 0 && identified.boilerModel.gcNumber !== null && !identified.hasGcNumber;
   if (identified.isContradicted || identified.hasOtherFuel || hasOtherGcNumber) return false;
   const isIdentifiedTwice = identified.hasGcNumber && identified.hasProductCode;
-  return isIdentifiedTwice || !assessments.some((rival) => isBetterNamed(rival, identified));
+  return isIdentifiedTwice || !assessments.some((otherCandidate) => hasCloserName(otherCandidate, identified));
 }
 
 function isPlausible(assessment: Assessment): boolean {
@@ -89,11 +94,11 @@ export async function matchBoiler(database: AppDatabase, reading: BadgeReading):
   );
 
   const identified = assessments.filter(hasExactEvidence);
-  const undisputed = identified.find((assessment) => isUndisputed(assessment, assessments, evidence));
-  if (!undisputed) return buildPickList(selectCandidates(assessments));
+  const exactCandidate = identified.find((assessment) => hasNoConflict(assessment, assessments, evidence));
+  if (!exactCandidate) return buildPickList(selectCandidates(assessments));
 
   // A number that the parser left in rawText may be no GC number at all, so it needs confirming.
-  const isConfirmed = evidence.hasGcField || undisputed.hasProductCode || undisputed.name?.relation === 'SAME';
+  const isConfirmed = evidence.hasGcField || exactCandidate.hasProductCode || exactCandidate.name?.relation === 'SAME';
   if (!isConfirmed || identified.length > 1 || evidence.gcNumbers.length > 1) return buildPickList(identified);
-  return { kind: 'EXACT', boilerModel: undisputed.boilerModel };
+  return { kind: 'EXACT', boilerModel: exactCandidate.boilerModel };
 }

@@ -1,8 +1,8 @@
 import { difference, sumBy } from 'es-toolkit';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { BOILER_TYPES_BY_WORD, FACT_WORDS, FUEL_BY_WORD, OPTIONAL_MARKS } from '@/utils/catalogue/model-name-words';
+import { isNumberToken, isSimilarWord } from '@/utils/catalogue/tokenize';
 import { alignNameTokens } from './align-name-tokens';
-import type { BoilerModel } from './boiler-model';
-import { BOILER_TYPES_BY_WORD, FACT_WORDS, FUEL_BY_WORD, OPTIONAL_MARKS } from './model-name-words';
-import { isNumberToken, isSimilarWord } from './tokenize';
 
 export interface NameComparison {
   /**
@@ -10,7 +10,7 @@ export interface NameComparison {
    * DIFFERENT: the names contradict each other.
    */
   relation: 'SAME' | 'PARTIAL' | 'DIFFERENT';
-  /** The share of both names that they have in common, from 0 to 1. */
+  /** The fraction of both names that they have in common, from 0 to 1. */
   similarity: number;
   /** How many tokens of the name that was read the model does not account for. */
   unmatchedTokenCount: number;

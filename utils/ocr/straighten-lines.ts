@@ -36,17 +36,17 @@ export function straightenLines(lines: TextLine[]): TextBox[] {
   );
   const textAngleRad = referenceBox?.angleRad ?? 0;
   const [parallelBoxes, crossingBoxes] = partition(boxes, (box) => isParallel(box, textAngleRad));
-  const placedBoxes = removePerspective(rotateUpright(parallelBoxes));
+  const positionedBoxes = removePerspective(rotateUpright(parallelBoxes));
 
-  const unplacedTop = Math.max(0, ...placedBoxes.map((box) => box.centerY)) + UNPLACED_TEXT_OFFSET;
-  const unplacedBoxes = [...crossingBoxes, ...boxlessLines].map(({ text }, index) => ({
+  const unpositionedTop = Math.max(0, ...positionedBoxes.map((box) => box.centerY)) + UNPLACED_TEXT_OFFSET;
+  const unpositionedBoxes = [...crossingBoxes, ...boxlessLines].map(({ text }, index) => ({
     text,
     left: 0,
     right: (text.length * NOMINAL_LINE_HEIGHT) / 2,
-    centerY: unplacedTop + index * NOMINAL_LINE_HEIGHT,
+    centerY: unpositionedTop + index * NOMINAL_LINE_HEIGHT,
     height: NOMINAL_LINE_HEIGHT,
   }));
-  return [...placedBoxes, ...unplacedBoxes];
+  return [...positionedBoxes, ...unpositionedBoxes];
 }
 
 function measureLine({ text, corners }: TextLine): TiltedBox | null {

@@ -1,10 +1,10 @@
 import { compact, minBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
+import { listManufacturers } from '@/utils/catalogue/catalogue-repository';
+import { findGcNumbers } from '@/utils/catalogue/gc-number';
+import { isNumberToken, isSimilarWord, tokenizeText } from '@/utils/catalogue/tokenize';
 import type { AppDatabase } from '@/utils/database/app-database';
-import { listManufacturers } from './catalogue-repository';
-import { findGcNumbers } from './gc-number';
 import { findClosestSearchText, listRangeNames } from './search-repository';
-import { isNumberToken, isSimilarWord, tokenizeText } from './tokenize';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 

@@ -5,7 +5,7 @@ import type { OcrEngine } from './ocr-engine';
 import type { PhotoResult } from './worker-messages';
 
 /** Most photos need only the quick pass. One that leaves a field empty is read again, and the fuller reading wins. */
-export async function readBadgePhoto(engine: OcrEngine, photo: Uint8Array): Promise<PhotoResult> {
+export async function recognizeBadge(engine: OcrEngine, photo: Uint8Array): Promise<PhotoResult> {
   async function readWithEffort(effort: DetectionEffort): Promise<PhotoResult> {
     const result = await engine.readPhoto(photo, effort);
     return result.kind === 'OK'
@@ -16,10 +16,10 @@ export async function readBadgePhoto(engine: OcrEngine, photo: Uint8Array): Prom
   const quickResult = await readWithEffort('quick');
   if (quickResult.kind !== 'OK' || countMissingFields(quickResult.reading) === 0) return quickResult;
   const thoroughResult = await readWithEffort('thorough');
-  const isFuller =
+  const hasMoreFields =
     thoroughResult.kind === 'OK' &&
     countMissingFields(thoroughResult.reading) < countMissingFields(quickResult.reading);
-  return isFuller ? thoroughResult : quickResult;
+  return hasMoreFields ? thoroughResult : quickResult;
 }
 
 /** Every model name has a size in it, so one without a digit was read only in part. */

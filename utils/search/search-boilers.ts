@@ -1,17 +1,17 @@
 import { uniq } from 'es-toolkit';
+import { listModelsByProductCode } from '@/utils/catalogue/match-candidate-repository';
+import { findProductCodes } from '@/utils/catalogue/product-code';
+import { tokenizeText } from '@/utils/catalogue/tokenize';
 import type { AppDatabase } from '@/utils/database/app-database';
-import { listModelsByProductCode } from './match-candidate-repository';
 import { parseSearchQuery, simplifyQuery } from './parse-search-query';
-import { findProductCodes } from './product-code';
 import { listMatchingModels, MAX_RESULT_COUNT, type MatchingModels } from './search-repository';
 import { correctSpelling, fitQueryToClosestModel } from './suggest-query';
-import { tokenizeText } from './tokenize';
 
 /** Both limits are well above the longest make, name and GC number together. */
 const MAX_QUERY_LENGTH = 300;
 const MAX_TOKEN_COUNT = 30;
 
-export interface BoilerSearch {
+export interface BoilerSearchRequest {
   query: string;
   manufacturer: string | null;
 }
@@ -29,7 +29,7 @@ function isSearchable(query: string): boolean {
   return tokenCount === 0 ? query.trim() === '' : tokenCount <= MAX_TOKEN_COUNT;
 }
 
-async function searchByProductCode(database: AppDatabase, search: BoilerSearch): Promise<MatchingModels | null> {
+async function searchByProductCode(database: AppDatabase, search: BoilerSearchRequest): Promise<MatchingModels | null> {
   const boilerModels = (await listModelsByProductCode(database, findProductCodes(search.query))).filter(
     ({ manufacturer }) => search.manufacturer === null || manufacturer === search.manufacturer,
   );
@@ -37,7 +37,7 @@ async function searchByProductCode(database: AppDatabase, search: BoilerSearch):
   return { boilerModels: boilerModels.slice(0, MAX_RESULT_COUNT), totalCount: boilerModels.length };
 }
 
-async function searchByText(database: AppDatabase, search: BoilerSearch): Promise<MatchingModels | null> {
+async function searchByText(database: AppDatabase, search: BoilerSearchRequest): Promise<MatchingModels | null> {
   for (const query of uniq([search.query, simplifyQuery(search.query)])) {
     const models = await listMatchingModels(database, parseSearchQuery(query), search.manufacturer);
     if (models.totalCount > 0) return models;
@@ -45,18 +45,20 @@ async function searchByText(database: AppDatabase, search: BoilerSearch): Promis
   return null;
 }
 
-async function suggestQuery(database: AppDatabase, search: BoilerSearch): Promise<string | null> {
-  let { query } = search;
-  for (const correctQuery of [correctSpelling, fitQueryToClosestModel]) {
-    const previousQuery = query;
-    query = await correctQuery(database, query);
-    if (query !== previousQuery && (await searchByText(database, { ...search, query }))) return query;
+async function suggestQuery(database: AppDatabase, search: BoilerSearchRequest): Promise<string | null> {
+  const spelledQuery = await correctSpelling(database, search.query);
+  if (spelledQuery !== search.query && (await searchByText(database, { ...search, query: spelledQuery }))) {
+    return spelledQuery;
+  }
+  const fittedQuery = await fitQueryToClosestModel(database, spelledQuery);
+  if (fittedQuery !== spelledQuery && (await searchByText(database, { ...search, query: fittedQuery }))) {
+    return fittedQuery;
   }
   return null;
 }
 
 /** Searches by make, name, GC number, product code or serial number. An empty query lists the catalogue. */
-export async function searchBoilers(database: AppDatabase, search: BoilerSearch): Promise<BoilerSearchResult> {
+export async function searchBoilers(database: AppDatabase, search: BoilerSearchRequest): Promise<BoilerSearchResult> {
   if (!isSearchable(search.query)) return NO_RESULTS;
   const models = (await searchByProductCode(database, search)) ?? (await searchByText(database, search));
   if (models) return { ...models, suggestedQuery: null };

@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit';
-import type { BoilerModel } from './boiler-model';
-import { FACT_WORDS, FILLER_WORDS, OPTIONAL_MARKS } from './model-name-words';
-import { isNumberToken, tokenizeText } from './tokenize';
-import { expandTypeCodes, VAILLANT_TYPE_CODE } from './type-codes';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { FACT_WORDS, FILLER_WORDS, OPTIONAL_MARKS } from '@/utils/catalogue/model-name-words';
+import { isNumberToken, tokenizeText } from '@/utils/catalogue/tokenize';
+import { expandTypeCodes, VAILLANT_TYPE_CODE } from '@/utils/catalogue/type-codes';
 
 /** A case is white unless its name says otherwise. */
 const IGNORED_WORDS = new Set([...FILLER_WORDS, 'white']);

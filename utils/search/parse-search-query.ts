@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { BoilerType, GasType } from './boiler-model';
+import type { BoilerType, GasType } from '@/utils/catalogue/boiler-model';
 import {
   BOILER_TYPES_BY_WORD,
   FACT_WORDS,
@@ -7,10 +7,10 @@ import {
   FUEL_BY_WORD,
   OPTIONAL_MARKS,
   WORD_BY_ABBREVIATION,
-} from './model-name-words';
-import { formatGcToken } from './search-columns';
-import { joinAdjacentWords, tokenizeText } from './tokenize';
-import { expandTypeCodes, VAILLANT_TYPE_CODE } from './type-codes';
+} from '@/utils/catalogue/model-name-words';
+import { formatGcToken } from '@/utils/catalogue/search-columns';
+import { joinAdjacentWords, tokenizeText } from '@/utils/catalogue/tokenize';
+import { expandTypeCodes, VAILLANT_TYPE_CODE } from '@/utils/catalogue/type-codes';
 
 /** A row matches a term through any one of these. */
 export interface SearchTerm {

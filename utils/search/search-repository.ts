@@ -1,10 +1,16 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from '@/utils/catalogue/boiler-model-row';
+import {
+  containsAnyText,
+  countContainedTexts,
+  hasAnyToken,
+  listTrigrams,
+  selectRowIdsByPrefix,
+} from '@/utils/catalogue/search-sql';
+import { isNumberToken } from '@/utils/catalogue/tokenize';
 import type { AppDatabase } from '@/utils/database/app-database';
-import type { BoilerModel } from './boiler-model';
-import { BOILER_MODEL_COLUMNS, parseBoilerModelRow } from './boiler-model-row';
 import type { SearchTerm } from './parse-search-query';
-import { containsAnyText, countContainedTexts, hasAnyToken, listTrigrams, selectRowIdsByPrefix } from './search-sql';
-import { isNumberToken } from './tokenize';
 
 export const MAX_RESULT_COUNT = 50;
 /** A term with this many index entries is too common to be worth counting further. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { createMigratedDatabase } from '@/tests/support/create-migrated-database';
+import { createMigratedDatabase } from '@/dev/fakes/create-migrated-database';
 import { applySeedCatalogue } from '@/utils/catalogue/apply-seed-catalogue';
-import { searchBoilers } from '@/utils/catalogue/search-boilers';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
+import { searchBoilers } from '@/utils/search/search-boilers';
 
 let database;
 

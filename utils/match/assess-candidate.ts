@@ -1,9 +1,10 @@
-import type { BoilerModel } from './boiler-model';
+import type { BoilerModel } from '@/utils/catalogue/boiler-model';
+import { OWNER_BY_MANUFACTURER } from '@/utils/catalogue/manufacturers';
+import { normalizeProductCode } from '@/utils/catalogue/product-code';
+import { isInProductionYears } from '@/utils/catalogue/production-years';
+import { isSimilarWord, tokenizeText } from '@/utils/catalogue/tokenize';
 import { compareModelName, type NameComparison } from './compare-model-name';
 import type { MatchEvidence } from './match-evidence';
-import { normalizeProductCode } from './product-code';
-import { isInProductionYears } from './production-years';
-import { isSimilarWord, tokenizeText } from './tokenize';
 
 /** Why a model is in the pick list, strongest first. */
 export type MatchReason = 'SAME_GC_NUMBER' | 'SAME_PRODUCT_CODE' | 'NEAR_GC_NUMBER' | 'SIMILAR_NAME';
@@ -33,13 +34,6 @@ const SCORES = {
   otherFuel: -1,
   wrongYear: -0.1,
 };
-
-/** The badges of these makes can name the company that owns them. */
-const OWNER_BY_MANUFACTURER = new Map([
-  ['Glow-worm', 'Vaillant'],
-  ['Potterton', 'Baxi'],
-  ['Main', 'Baxi'],
-]);
 
 /** Accepts a make that is misspelt, typed in part or followed by more words. */
 export function isSameManufacturer(readName: string, manufacturer: string): boolean {

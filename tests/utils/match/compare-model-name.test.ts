@@ -1,5 +1,5 @@
 import { buildBoilerModel } from '@/tests/support/build-boiler-model';
-import { compareModelName } from '@/utils/catalogue/compare-model-name';
+import { compareModelName } from '@/utils/match/compare-model-name';
 
 /** The catalogue model is a natural gas combi by Testmake. */
 function getRelation(readName, model) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createCatalogueDatabase } from '@/tests/support/create-catalogue-database';
-import { matchBoiler } from '@/utils/catalogue/match-boiler';
-import { parseBarcodePayload } from '@/utils/catalogue/parse-barcode-payload';
+import { matchBoiler } from '@/utils/match/match-boiler';
+import { parseBarcodePayload } from '@/utils/scan/parse-barcode-payload';
 
 test('reads the make from a Worcester serial number', () => {
   expect(parseBarcodePayload('5140-860-002553-7700000001')).toEqual({
