@@ -14,6 +14,7 @@ export async function writeSamples(recordingFileName: string, jpegByFileName: Re
     if (result.kind !== 'OK') throw new Error(`The OCR engine rejected ${fileName}: ${result.kind}`);
     linesByFileName[fileName] = result.lines;
   }
+  await engine.close();
 
   const filepath = path.join(__dirname, recordingFileName);
   const json = JSON.stringify(linesByFileName, (_, value: unknown) =>

@@ -2,8 +2,8 @@ import { meanBy, sumBy } from 'es-toolkit';
 import type { InferenceSession } from 'onnxruntime-node';
 import type { Point } from '@/utils/ocr/text-line';
 import { cropImage, type GrayscaleImage } from './grayscale-image';
+import { runModel } from './onnx-model';
 import { enclosePoints, getImagePoint, padRectangle, type Rectangle } from './rectangle';
-import { runModel } from './run-model';
 
 /** The model takes only multiples of this as width and height. */
 const SIZE_STEP_PX = 32;
@@ -27,9 +27,9 @@ export async function detectText(
   const width = Math.ceil((region.width * scale) / SIZE_STEP_PX) * SIZE_STEP_PX;
   const height = Math.ceil((region.height * scale) / SIZE_STEP_PX) * SIZE_STEP_PX;
   const input = cropImage(image, { ...region, width: width / scale, height: height / scale }, width, height);
-  const [probabilities] = await runModel(session, [input]);
+  const probabilities = await runModel(session, input);
 
-  return findBlobs(probabilities!, width)
+  return findBlobs(probabilities, width)
     .filter((blob) => blob.length >= MIN_BLOB_AREA_PX)
     .map(fitTextBox)
     .map((box) => ({

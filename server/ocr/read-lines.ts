@@ -2,7 +2,7 @@ import { maxBy, mean, orderBy, partition, sumBy } from 'es-toolkit';
 import type { TextLine } from '@/utils/ocr/text-line';
 import { fitBoxesToInk } from './fit-boxes-to-ink';
 import type { GrayscaleImage } from './grayscale-image';
-import { recognizeText, type RecognitionModel, type RecognizedLine } from './recognize-text';
+import { recognizeText, type LineRecognizer, type RecognizedLine } from './recognize-text';
 import { getCorners, padRectangle, type Rectangle } from './rectangle';
 
 // Recognition time is proportional to the length of the text, measured in line heights.
@@ -13,7 +13,7 @@ const MAX_REREAD_LENGTH = 150;
 const FIRST_READ_PIXELS_PER_STROKE = 10;
 const REREAD_PIXELS_PER_STROKE = 17;
 const REREAD_PADDING_FRACTION = 0.08;
-const ORIENTATION_SAMPLE_COUNT = 3;
+const ORIENTATION_SAMPLE_COUNT = 4;
 const MIN_ORIENTATION_CHARACTER_COUNT = 15;
 const CLEARLY_UPRIGHT_PROBABILITY = 0.92;
 /** Below this mean probability, a line is dirt, a pictogram or a barcode. */
@@ -25,26 +25,26 @@ const LONG_NUMBER = /(?:\d[ .-]?){6}/;
 const RATING = /\d\.\d ?kW|Hz|\d ?bar|C\d3|80\/60/i;
 
 export async function readLines(
-  model: RecognitionModel,
+  recognizeLine: LineRecognizer,
   image: GrayscaleImage,
   boxes: Rectangle[],
 ): Promise<TextLine[]> {
   const largestBoxes = limitLength(orderBy(boxes, ['height'], ['desc']), MAX_TOTAL_LENGTH);
-  const lines = await readUpright(model, image, fitBoxesToInk(image, largestBoxes));
-  return (await rereadUncertainLines(model, image, lines))
+  const lines = await readUpright(recognizeLine, image, fitBoxesToInk(image, largestBoxes));
+  return (await rereadUncertainLines(recognizeLine, image, lines))
     .filter((line) => mean(line.probabilities) >= MIN_LINE_PROBABILITY)
     .map(({ text, box }) => ({ text, corners: getCorners(box) }));
 }
 
 /** A few boxes of medium length decide which way up all are read. */
 async function readUpright(
-  model: RecognitionModel,
+  recognizeLine: LineRecognizer,
   image: GrayscaleImage,
   boxes: Rectangle[],
 ): Promise<RecognizedLine[]> {
   const readBoxes = (someBoxes: Rectangle[], rotationRad: number): Promise<RecognizedLine[]> =>
     recognizeText(
-      model,
+      recognizeLine,
       image,
       someBoxes.map((box) => ({ ...box, angleRad: box.angleRad + rotationRad })),
       FIRST_READ_PIXELS_PER_STROKE,
@@ -65,7 +65,7 @@ async function readUpright(
 
 /** The first read condenses the text for speed. Uncertain lines get a wider one: numbers first, then large print. */
 async function rereadUncertainLines(
-  model: RecognitionModel,
+  recognizeLine: LineRecognizer,
   image: GrayscaleImage,
   lines: RecognizedLine[],
 ): Promise<RecognizedLine[]> {
@@ -77,7 +77,7 @@ async function rereadUncertainLines(
   );
   const boxes = uncertainLines.map(({ box }) => padRectangle(box, REREAD_PADDING_FRACTION * box.height));
   const rereadLines = await recognizeText(
-    model,
+    recognizeLine,
     image,
     limitLength(boxes, MAX_REREAD_LENGTH),
     REREAD_PIXELS_PER_STROKE,

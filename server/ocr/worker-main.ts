@@ -15,6 +15,9 @@ async function runWorker(threadCount: number): Promise<void> {
   sharp.cache(false);
   sharp.concurrency(threadCount);
 
+  // The engine's threads would keep the process alive after its parent has gone.
+  process.on('disconnect', () => process.exit());
+
   const engine = await createOcrEngine(threadCount);
   // Warms up the engine before READY.
   const blankPhoto = sharp({ create: { width: 320, height: 240, channels: 3, background: 'white' } });

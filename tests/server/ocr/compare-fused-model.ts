@@ -5,7 +5,7 @@ import { InferenceSession } from 'onnxruntime-node';
 import { decodePhoto } from '@/server/ocr/decode-photo';
 import { fuseModelOperators } from '@/server/ocr/fuse-model-operators';
 import { cropImage } from '@/server/ocr/grayscale-image';
-import { runModel } from '@/server/ocr/run-model';
+import { runModel } from '@/server/ocr/onnx-model';
 
 async function printComparison(modelName) {
   const { image } = await decodePhoto(await readFile('dev/samples/badge-worcester.jpg'));
@@ -17,8 +17,8 @@ async function printComparison(modelName) {
     height,
   );
   const modelFile = await readFile(modelPaths[`${modelName}Path`]);
-  const [expectedOutput] = await runModel(await InferenceSession.create(modelFile), [input]);
-  const [output] = await runModel(await InferenceSession.create(fuseModelOperators(modelFile)), [input]);
+  const expectedOutput = await runModel(await InferenceSession.create(modelFile), input);
+  const output = await runModel(await InferenceSession.create(fuseModelOperators(modelFile)), input);
 
   const maxOutput = output.reduce((max, value) => Math.max(max, value));
   const maxDifference = output.reduce((max, value, index) => Math.max(max, Math.abs(value - expectedOutput[index])), 0);
