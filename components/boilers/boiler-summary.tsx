@@ -7,8 +7,8 @@ import { formatFuel, formatProductionYears } from '@/utils/catalogue/describe-bo
 /** The lines below a model's name. Natural gas and LPG versions share a name, so the fuel matters. */
 export function listSummaryLines(boilerModel: BoilerModel): string[] {
   const lines = [
-    [boilerModel.manufacturer, boilerModel.gcNumber && `GC ${boilerModel.gcNumber}`],
-    [formatFuel(boilerModel), formatProductionYears(boilerModel)],
+    [boilerModel.manufacturer, formatProductionYears(boilerModel)],
+    [boilerModel.gcNumber && `GC ${boilerModel.gcNumber}`, formatFuel(boilerModel)],
   ];
   return lines.map((facts) => facts.filter(Boolean).join(' · ')).filter(Boolean);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,10 +23,12 @@ interface PhotoViewerProps {
   photo: Photo;
   label: string;
   isInitiallyEnlarged?: boolean;
+  /** Shown directly below the photo, above its buttons. */
+  children?: ReactNode;
 }
 
 /** A photo to check figures against. It enlarges and pans with buttons, since gloves cannot pinch. */
-export function PhotoViewer({ photo, label, isInitiallyEnlarged = false }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ photo, label, isInitiallyEnlarged = false, children }: PhotoViewerProps): ReactElement {
   const { cardOutline } = useAppTheme();
   // Null at normal size.
   const [panSteps, setPanSteps] = useState(isInitiallyEnlarged ? CENTER : null);
@@ -48,6 +50,7 @@ export function PhotoViewer({ photo, label, isInitiallyEnlarged = false }: Photo
           style={[styles.photo, enlargedStyle]}
         />
       </View>
+      {children}
       <Button
         icon={panSteps ? 'magnify-minus-outline' : 'magnify-plus-outline'}
         label={panSteps ? 'Show whole photo' : 'Enlarge photo'}

@@ -33,6 +33,8 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
   const [isAskingForPoint, setIsAskingForPoint] = useState(false);
   const [confirmedReading, setConfirmedReading] = useState<string | null>(null);
   const isValid = parseDecimal(reading) !== null;
+  // A camera photo is already cropped to its digits, and a larger one would hide some.
+  const shouldEnlarge = scan.reading === null && scan.shutterAtMs === null;
   const mayLackDigit = hasDecimalPoint(reading) && countDecimalPlaces(reading) < countDecimalPlaces(startReading ?? '');
 
   // onConfirm closes the screen, so it runs after the render that turns the DiscardGuard off.
@@ -53,15 +55,15 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
       title="Meter Scan"
       footer={
         <View style={layoutStyles.wrappingRow}>
-          <Button icon="camera-retake-outline" label="Retake" style={layoutStyles.wrappingCell} onPress={onRetake} />
-          <Button variant="main" label="Use reading" style={layoutStyles.wrappingCell} onPress={submitReading} />
+          <Button icon="camera-retake-outline" label="Retake" style={layoutStyles.grow} onPress={onRetake} />
+          <Button variant="main" label="Use reading" style={layoutStyles.grow} onPress={submitReading} />
         </View>
       }
     >
       {scan.reading === null && (
         <Notice message="Couldn't read the digits" detail="Type them from the photo, or retake it." />
       )}
-      <PhotoViewer photo={scan.photo} label="Your photo of the meter" isInitiallyEnlarged={scan.reading === null} />
+      <PhotoViewer photo={scan.photo} label="Your photo of the meter" isInitiallyEnlarged={shouldEnlarge}>
       <DecimalField
         label={label}
         isLarge
@@ -70,6 +72,7 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
         error={isSubmitted && !isValid ? 'Enter the digits that the meter shows' : undefined}
         onChangeText={setReading}
       />
+</PhotoViewer>
       {mayLackDigit && (
         <Notice tone="warning" message="Fewer decimal places than the start reading – check the last digit" />
       )}

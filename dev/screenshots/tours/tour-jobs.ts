@@ -25,12 +25,12 @@ export const tourJobs: Tour = async ({ page, tapControl, getField, waitForText }
   await scrollToText('Job type');
   await captureState('open');
 
-  await getField('CO (ppm)').first().fill('412');
-  await getField('CO₂ (%)').first().fill('9.1');
+  await getField('CO (ppm)').nth(1).fill('412');
+  await getField('CO₂ (%)').nth(1).fill('9.1');
   await markItem(/^Combustion correct at maximum/, 'Fail');
   await getField('Note').fill('Still high after cleaning the burner.');
   await getField('Inlet (mbar)').fill('19..5');
-  await scrollToText('Regulation 26(9) checks');
+  await scrollToText('Regulation 26(9) checks and combustion');
   await captureState('measurements');
 
   // A save ends by deleting its journal from localStorage.

@@ -27,6 +27,14 @@ function findLayoutProblems() {
     if (Math.min(width, height) < 56) problems.push(`${control.ariaLabel} is ${width} × ${height} dp`);
   }
 
+  for (const control of Array.from(controls).filter(isDisplayed)) {
+    const neighbor = control.nextElementSibling;
+    if (!Array.from(controls).includes(neighbor)) continue;
+    const [first, second] = [control.getBoundingClientRect(), neighbor.getBoundingClientRect()];
+    const gap = Math.max(second.left - first.right, second.top - first.bottom);
+    if (Math.round(gap) < 8) problems.push(`${control.ariaLabel} is ${gap} dp from the next control`);
+  }
+
   for (const text of Array.from(document.querySelectorAll('[dir]')).filter(isDisplayed)) {
     const isClipped = text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1;
     if (isClipped && text.tagName !== 'INPUT') problems.push(`"${text.textContent}" is clipped`);
@@ -35,7 +43,7 @@ function findLayoutProblems() {
   return problems;
 }
 
-/** Returns the screen's faults in touch target size, clipping, text size, contrast and labelling. */
+/** Returns the screen's faults in touch target size and spacing, clipping, text size, contrast and labelling. */
 export async function auditScreen(page) {
   // A hovered or fading control has neither of its two real colours.
   await page.mouse.move(0, 0);
