@@ -14,7 +14,8 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const configurationSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
-  HOST: z.string().default('localhost'),
+  // For 'localhost' Fastify opens a second server, whose requests a shutdown does not wait for.
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DOCUMENTS_DIRECTORY: z.string().default(path.join(__dirname, '..', 'data', 'documents')),
   TRUSTED_PROXIES: z

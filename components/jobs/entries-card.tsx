@@ -22,8 +22,8 @@ export function EntriesCard({ entries }: { entries: ChecklistEntry[] }): ReactEl
           accessible
           style={[styles.entry, index > 0 && { borderTopWidth: 1, borderColor: palette.divider }]}
         >
-          <View style={layoutStyles.row}>
-            <AppText style={layoutStyles.fill}>{text}</AppText>
+          <View style={[layoutStyles.row, layoutStyles.wrappingRow]}>
+            <AppText style={styles.text}>{text}</AppText>
             <StatusBadge label={RESULT_LABELS[result]} {...RESULT_STYLES[result]} />
           </View>
           {listReadings(measurements).map((reading) => (
@@ -42,5 +42,6 @@ export function EntriesCard({ entries }: { entries: ChecklistEntry[] }): ReactEl
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.small / 2 },
+  text: { flexGrow: 1, flexBasis: '60%' },
   entry: { gap: SPACING.small / 2, paddingVertical: SPACING.small },
 });

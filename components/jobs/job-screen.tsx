@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { useJournalReplay } from '@/hooks/jobs/use-jobs';
 import type { FullJob } from '@/utils/jobs/job';
 import { CompletedJob } from './completed/completed-job';
 import { JobEditor } from './editor/job-editor';
@@ -11,5 +14,11 @@ function renderJob(job: FullJob): ReactElement {
 }
 
 export function JobScreen({ jobId }: JobRouteProps): ReactElement {
-  return <JobLoader jobId={jobId} renderScreen={renderJob} />;
+  const replayQuery = useJournalReplay(jobId);
+  if (replayQuery.isSuccess) return <JobLoader jobId={jobId} renderScreen={renderJob} />;
+  return (
+    <Screen title="Job">
+      <QueryFallback query={replayQuery} errorTitle="Free some storage to save your last changes" />
+    </Screen>
+  );
 }

@@ -10,6 +10,7 @@ import { useCallback } from 'react';
 import { useDebouncedText } from '@/hooks/use-debounced-text';
 import { useServices } from '@/hooks/use-services';
 import type { FullJob, Job, JobStatus } from '@/utils/jobs/job';
+import { replayJournal } from '@/utils/jobs/job-journal-repository';
 import { countJobs, JOB_PAGE_SIZE, listJobs, listJobsBySerial, listOpenJobs } from '@/utils/jobs/job-list-repository';
 import { findFullJob } from '@/utils/jobs/job-repository';
 
@@ -28,6 +29,20 @@ export function useJob(jobId: string | undefined): UseQueryResult<FullJob | null
     queryKey: [JOBS_KEY, 'detail', jobId],
     queryFn: () => (jobId === undefined ? null : findFullJob(database, jobId)),
     // The form must never start from a cached copy that lacks the last visit's edits.
+    gcTime: 0,
+  });
+}
+
+/** Stores the edits that the launch failed to replay. It must succeed before the job's form replaces their journal. */
+export function useJournalReplay(jobId: string | undefined): UseQueryResult<null> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['journalReplay', jobId],
+    queryFn: async () => {
+      if (jobId !== undefined) await replayJournal(services, jobId);
+      return null;
+    },
+    staleTime: 'static',
     gcTime: 0,
   });
 }

@@ -49,7 +49,7 @@ export function readSpreadsheet<Column extends string>(
       return readRecords(parseRows(bytes, { delimiter }), headerIndex, format);
     } catch (error) {
       if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
-      return { kind: 'REFUSED', reason: `line ${Number(error.records) + 1} opens a quote that is never closed` };
+      return refuseUnclosedQuote(Number(error.records) + 1);
     }
   }
   const columnList = format.requiredColumns.map((column) => `"${column}"`).join(', ');
@@ -57,6 +57,10 @@ export function readSpreadsheet<Column extends string>(
     kind: 'REFUSED',
     reason: `expected a CSV file with a header row that has ${columnList} in its first ${MAX_HEADER_LINE_NUMBER} lines`,
   };
+}
+
+function refuseUnclosedQuote(lineNumber: number): FileRefusal {
+  return { kind: 'REFUSED', reason: `line ${lineNumber} opens a quote that is never closed` };
 }
 
 function parseRows(bytes: Uint8Array, options: Options): string[][] {
@@ -87,6 +91,10 @@ function readRecords<Column extends string>(
   headerIndex: number,
   format: SpreadsheetFormat<Column>,
 ): Spreadsheet<Column> | FileRefusal {
+  // The parser ends an unclosed quote at the next quote in the file, and takes the rows between as one cell.
+  const strayQuoteIndex = rows.findIndex((row) => row.some((cell) => /^"[^"]*[\r\n]/.test(cell)));
+  if (strayQuoteIndex !== -1) return refuseUnclosedQuote(strayQuoteIndex + 1);
+
   const [headings = [], ...dataRows] = rows.slice(headerIndex).map((row) => row.map(collapseWhitespace));
   const headerColumns = headings.map((heading) => findColumn(heading, format));
   const repeatedColumn = headerColumns.find((column, index) => column && headerColumns.indexOf(column) !== index);

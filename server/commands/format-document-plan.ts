@@ -3,12 +3,13 @@ import type { DocumentImportPlan, PlannedDocument } from '@/server/documents/pla
 import { getTitleAndKind } from '@/server/documents/source-document';
 import { formatCount } from '@/utils/text/format-count';
 
-function formatDocument({ document, status, models }: PlannedDocument): string[] {
+function formatDocument({ document, status, models, unlinkedModels }: PlannedDocument): string[] {
   const { title, kind } = getTitleAndKind(document);
   const verb = status === 'added' ? 'Added' : 'Changed';
   return [
     `${verb} ${document.filePath}: "${title}", ${kind}, version ${document.version}, ${formatCount(models.length, 'model')}`,
     ...models.map(({ id, manufacturer, model }) => `  ${manufacturer} ${model} (${id})`),
+    ...unlinkedModels.map(({ id, manufacturer, model }) => `  No longer linked: ${manufacturer} ${model} (${id})`),
   ];
 }
 

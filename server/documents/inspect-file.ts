@@ -5,10 +5,9 @@ import { detectLinks } from './detect-links';
 import { detectTitleAndKind } from './detect-title-and-kind';
 import { digestFile } from './document-files';
 import type { ModelIndex } from './model-index';
-import { normalizeFilePath } from './parse-links-csv';
 import type { PdfReader } from './pdf-reader';
 import { deriveId } from './resolve-documents';
-import type { SourceDocument } from './source-document';
+import { normalizeFilePath, type SourceDocument } from './source-document';
 
 const MAX_PDF_SIZE_MB = 250;
 

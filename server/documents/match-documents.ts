@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { groupBy, intersection } from 'es-toolkit';
+import { groupBy, isSubset } from 'es-toolkit';
 import type { ModelIndex } from './model-index';
 import { getTitleAndKind, mergeOverrides, type ModelLink, type SourceDocument } from './source-document';
 
@@ -7,21 +7,27 @@ import { getTitleAndKind, mergeOverrides, type ModelLink, type SourceDocument } 
  * How a file is recognised as a stored document, strongest evidence first. A path alone is not enough: two makes'
  * directories can each hold a manual.pdf.
  */
-const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSharedModel: boolean }[] = [
+const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSameModels: boolean }[] = [
   // Unchanged.
-  { getKey: ({ contentHash, filePath }) => `${contentHash} ${filePath}`, needsSharedModel: false },
+  { getKey: ({ contentHash, filePath }) => `${contentHash} ${filePath}`, needsSameModels: false },
   // Moved or renamed.
-  { getKey: ({ contentHash }) => contentHash, needsSharedModel: true },
+  { getKey: ({ contentHash }) => contentHash, needsSameModels: true },
   // A new edition.
   {
     getKey: (document) => `${getTitleAndKind(document).kind} ${path.basename(document.filePath)}`,
-    needsSharedModel: true,
+    needsSameModels: true,
   },
+  // A new edition of a document whose kind a CSV corrected.
+  { getKey: ({ kind, filePath }) => `${kind} ${path.basename(filePath)}`, needsSameModels: true },
 ];
 
-function hasSharedModel(first: SourceDocument, second: SourceDocument, modelIndex: ModelIndex): boolean {
+/** An edition may add models or drop them. A file that does both is another manual. */
+function coversSameModels(first: SourceDocument, second: SourceDocument, modelIndex: ModelIndex): boolean {
   const listLinks = ({ links, override }: SourceDocument): ModelLink[] => [...links, ...(override.links ?? [])];
-  return intersection(modelIndex.findByLinks(listLinks(first)), modelIndex.findByLinks(listLinks(second))).length > 0;
+  const firstModels = modelIndex.findByLinks(listLinks(first));
+  const secondModels = modelIndex.findByLinks(listLinks(second));
+  if (firstModels.length === 0 || secondModels.length === 0) return false;
+  return isSubset(firstModels, secondModels) || isSubset(secondModels, firstModels);
 }
 
 /** Pairs each newly read document with the stored one that it replaces, if any. None is replaced twice. */
@@ -32,12 +38,12 @@ export function matchDocuments(
 ): Map<SourceDocument, SourceDocument> {
   const storedByNewDocument = new Map<SourceDocument, SourceDocument>();
   const unmatchedDocuments = new Set(storedDocuments);
-  for (const { getKey, needsSharedModel } of MATCH_RULES) {
+  for (const { getKey, needsSameModels } of MATCH_RULES) {
     const candidatesByKey = groupBy(storedDocuments, getKey);
     for (const document of newDocuments.filter((newDocument) => !storedByNewDocument.has(newDocument))) {
       const match = candidatesByKey[getKey(document)]?.find(
         (candidate) =>
-          unmatchedDocuments.has(candidate) && (!needsSharedModel || hasSharedModel(document, candidate, modelIndex)),
+          unmatchedDocuments.has(candidate) && (!needsSameModels || coversSameModels(document, candidate, modelIndex)),
       );
       if (!match) continue;
       storedByNewDocument.set(document, match);

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { booleanCellSchema, gcNumberCellSchema, textCellSchema } from '@/server/catalogue-files/cell-schemas';
@@ -6,7 +5,7 @@ import { readSpreadsheet, type FileRefusal } from '@/server/catalogue-files/read
 import { documentKindSchema } from '@/utils/documents/catalogue-document';
 import { cleanTitle } from './detect-title-and-kind';
 import type { ModelIndex } from './model-index';
-import { NO_OVERRIDE, type DocumentOverride, type ModelLink } from './source-document';
+import { NO_OVERRIDE, normalizeFilePath, type DocumentOverride, type ModelLink } from './source-document';
 
 const ALIASES_BY_COLUMN = {
   file: ['file name', 'path', 'PDF'],
@@ -32,10 +31,6 @@ const rowSchema = z.object({
   unlink: booleanCellSchema,
 });
 type Row = z.infer<typeof rowSchema>;
-
-export function normalizeFilePath(filePath: string): string {
-  return path.posix.normalize(filePath.replaceAll('\\', '/')).normalize('NFC');
-}
 
 function getLinks({ modelId, gcNumber }: Row, modelIndex: ModelIndex): ModelLink[] {
   if (modelId) return [{ boilerModelId: modelId }];

@@ -1,4 +1,4 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact, difference, isEqual } from 'es-toolkit';
 import type { SourceModel } from '@/server/catalogue/catalogue-row';
 import type { FileInspection } from './inspect-file';
 import { matchDocuments, replaceDocument } from './match-documents';
@@ -11,6 +11,8 @@ export interface PlannedDocument {
   status: 'added' | 'changed' | 'unchanged';
   /** Empty when a stored document loses its last link. */
   models: SourceModel[];
+  /** The models that had the stored document, and no longer do. */
+  unlinkedModels: SourceModel[];
 }
 
 export interface DocumentImportPlan {
@@ -30,10 +32,16 @@ function planDocument(
   stored: SourceDocument | undefined,
   modelIndex: ModelIndex,
 ): PlannedDocument {
-  if (!stored) return { document, status: 'added', models: findLinkedModels(document, modelIndex) };
+  if (!stored) return { document, status: 'added', models: findLinkedModels(document, modelIndex), unlinkedModels: [] };
   const replacement = replaceDocument(stored, document);
   const status = isEqual(replacement, stored) ? 'unchanged' : 'changed';
-  return { document: replacement, status, models: findLinkedModels(replacement, modelIndex) };
+  const models = findLinkedModels(replacement, modelIndex);
+  return {
+    document: replacement,
+    status,
+    models,
+    unlinkedModels: difference(findLinkedModels(stored, modelIndex), models),
+  };
 }
 
 /** A stored document that is not in the directory stays as it is, unless the CSV names it. */

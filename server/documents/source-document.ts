@@ -1,4 +1,6 @@
+import path from 'node:path';
 import { isEqual, unionWith } from 'es-toolkit';
+import { collapseWhitespace } from '@/server/catalogue-files/normalize-text';
 import type { DocumentKind } from '@/utils/documents/catalogue-document';
 
 /**
@@ -43,4 +45,9 @@ export function mergeOverrides(earlier: DocumentOverride, later: DocumentOverrid
 
 export function getTitleAndKind({ title, kind, override }: SourceDocument): Pick<SourceDocument, 'title' | 'kind'> {
   return { title: override.title ?? title, kind: override.kind ?? kind };
+}
+
+/** Gives a file on disk and its name in a CSV cell one spelling. */
+export function normalizeFilePath(filePath: string): string {
+  return path.posix.normalize(collapseWhitespace(filePath).replaceAll('\\', '/')).normalize('NFC');
 }

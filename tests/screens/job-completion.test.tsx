@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { storeCompletedJob } from '@/tests/support/job-builders';
+import { buildCombustionMeasurements, GAS_RATE_RESULT, storeCompletedJob } from '@/tests/support/job-builders';
 import { renderJob } from './support/job-actions';
 import { renderApp } from './support/render-app';
 import { tapControl, tapControls, tapElement, typeText } from './support/user-actions';
@@ -31,6 +31,17 @@ test('"Mark the rest N/A" completes the job and keeps its marks', async () => {
   await tapControl('Mark the rest N/A');
 
   expect(screen.getByText('1 passed, 0 failed, 25 N/A')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a reading', { entries: { combustionAtMaximum: { measurements: buildCombustionMeasurements('1200', '9') } } }],
+  ['a gas rate test', { gasRateResult: GAS_RATE_RESULT }],
+])('"Mark the rest N/A" leaves an item with %s unmarked', async (_title, options) => {
+  await renderJob(options);
+
+  await tapControls('Complete', 'Mark the rest N/A');
+
+  expect(screen.getByText('1 item still to mark')).toBeOnTheScreen();
 });
 
 test('Complete stops at a measurement that is not a number', async () => {

@@ -83,6 +83,16 @@ describe('after a failed write', () => {
     expect((await app.readStoredJob()).notes).toBe('Fan noisy');
   });
 
+  test('the text survives a relaunch that still cannot write', async () => {
+    screen.unmount();
+    await renderApp(app.route, app.services);
+    await setReadOnly(app.services.database, false);
+
+    await tapControl('Try again');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fan noisy');
+  });
+
   test('Back asks before leaving', async () => {
     await tapControl('Back');
 

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { markItem } from './support/job-actions';
 import { renderApp, renderWithFault } from './support/render-app';
 import { advanceTime, tapControl, tapControls, typeReadings, typeText } from './support/user-actions';
 
 async function completeAndShareJob({ fileExporter }) {
+  await markItem(/^Heat input/, 'Pass');
   await tapControls('Complete', 'Mark the rest N/A', 'Share record', 'Share without details');
   return fileExporter.sharedFiles.at(-1).content;
 }

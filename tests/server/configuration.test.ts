@@ -3,7 +3,7 @@ import { parseConfiguration } from '@/server/configuration';
 const DATABASE_URL = 'postgres://localhost/flueprint';
 
 test('listens on loopback and trusts no proxy by default', () => {
-  expect(parseConfiguration({ DATABASE_URL })).toMatchObject({ HOST: 'localhost', TRUSTED_PROXIES: [] });
+  expect(parseConfiguration({ DATABASE_URL })).toMatchObject({ HOST: '127.0.0.1', TRUSTED_PROXIES: [] });
 });
 
 test('treats an empty variable as unset', () => {

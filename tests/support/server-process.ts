@@ -19,7 +19,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPoint], {
     cwd: path.join(__dirname, '..', '..'),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', OCR_WORKER_COUNT: '1', ...environment },
+    env: { ...process.env, PORT: '0', OCR_WORKER_COUNT: '1', ...environment },
   });
   const closed = once(child, 'close');
   const outputLines: string[] = [];

@@ -43,17 +43,24 @@ export function createBackup(database: AppDatabase, settings: Settings, nowMs: n
   });
 }
 
+/** A copy that never had the phone's completion is a stale branch of the job, however recently it was touched. */
+function shouldRestore(job: FullJob, storedJob: Pick<FullJob, 'updatedAt' | 'completedAt'> | undefined): boolean {
+  if (!storedJob) return true;
+  if (storedJob.completedAt !== null && storedJob.completedAt !== job.completedAt) return false;
+  return job.updatedAt > storedJob.updatedAt;
+}
+
 async function restoreJobs(transaction: AppDatabase, jobs: FullJob[]): Promise<RestoreCounts> {
-  const storedRows = await transaction.selectFrom('jobs').select(['id', 'updatedAt']).execute();
-  const storedTimes = new Map(storedRows.map((row) => [row.id, row.updatedAt]));
-  const newerJobs = jobs.filter((job) => job.updatedAt > (storedTimes.get(job.id) ?? ''));
+  const storedRows = await transaction.selectFrom('jobs').select(['id', 'updatedAt', 'completedAt']).execute();
+  const storedJobById = new Map(storedRows.map((row) => [row.id, row]));
+  const newerJobs = jobs.filter((job) => shouldRestore(job, storedJobById.get(job.id)));
 
   for (const batch of chunk(newerJobs, ROWS_PER_STATEMENT)) {
     const jobIds = batch.map((job) => job.id);
     await transaction.deleteFrom('jobs').where('id', 'in', jobIds).execute();
     await insertFullJobs(transaction, batch);
   }
-  const updatedCount = newerJobs.filter((job) => storedTimes.has(job.id)).length;
+  const updatedCount = newerJobs.filter((job) => storedJobById.has(job.id)).length;
   return { addedCount: newerJobs.length - updatedCount, updatedCount, keptCount: jobs.length - newerJobs.length };
 }
 

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { ApiClient, ApiFailure } from '@/utils/api/api-client';
 import type { CatalogueChanges } from '@/utils/api/catalogue-changes';
 import type { AppDatabase } from '@/utils/database/app-database';
+import { relinkAddedPdfs } from '@/utils/documents/added-pdfs';
 import {
   clearCatalogue,
   deleteCatalogueDocuments,
@@ -28,6 +29,7 @@ async function applyPage(transaction: AppDatabase, page: CatalogueChanges, nowMs
   await upsertBoilerModels(transaction, page.boilerModels);
   await upsertDocuments(transaction, page.documents);
   await upsertFdRules(transaction, page.fdRules);
+  await relinkAddedPdfs(transaction);
   await updateCatalogueState(transaction, { catalogueVersion: page.catalogueVersion });
   if (!page.hasMore) await updateCatalogueState(transaction, { syncedAt: new Date(nowMs).toISOString() });
 }

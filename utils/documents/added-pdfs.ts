@@ -73,3 +73,19 @@ export function listAttachablePdfs(
 export async function attachPdf(database: AppDatabase, userDocumentId: string, boilerModelId: string): Promise<void> {
   await database.replaceInto('userDocumentLinks').values({ userDocumentId, boilerModelId }).execute();
 }
+
+/** When another source's row replaces a model, the PDFs added to it follow its make and GC number to that row. */
+export async function relinkAddedPdfs(transaction: AppDatabase): Promise<void> {
+  const moves = await transaction
+    .selectFrom('userDocumentLinks')
+    .innerJoin('boilerModels as old', 'old.id', 'boilerModelId')
+    .innerJoin('visibleBoilerModels as new', 'new.gcNumber', 'old.gcNumber')
+    .where('old.isHidden', '=', 1)
+    .whereRef('new.manufacturer', '=', 'old.manufacturer')
+    .select(['userDocumentId', 'old.id as oldModelId', 'new.id as newModelId'])
+    .execute();
+  for (const { userDocumentId, oldModelId, newModelId } of moves) {
+    await attachPdf(transaction, userDocumentId, newModelId);
+    await transaction.deleteFrom('userDocumentLinks').where('boilerModelId', '=', oldModelId).execute();
+  }
+}

@@ -69,10 +69,16 @@ export function mergeJobBoilers(current: JobBoiler, incoming: JobBoiler): JobBoi
   };
 }
 
-/** The job keeps its serial number and FD code, unless `incoming` has one of its own. */
+/** `incoming` wins where they differ. The job keeps the rest, except the FD code of a replaced serial number. */
 export function replaceJobBoiler(current: JobBoiler, incoming: JobBoiler): JobBoiler {
-  const { serial, fdCode } = incoming.serial || incoming.fdCode ? incoming : current;
-  return { ...incoming, serial, fdCode };
+  const { boilerModelId, boiler } = incoming.boiler ? incoming : current;
+  return {
+    boilerModelId,
+    boiler,
+    scanRecordId: incoming.scanRecordId,
+    serial: incoming.serial || current.serial,
+    fdCode: incoming.fdCode || (isDifferentCode(current.serial, incoming.serial) ? '' : current.fdCode),
+  };
 }
 
 export function getAgeEvidence({ boiler, boilerModelId, serial, fdCode }: JobBoiler): AgeEvidence {

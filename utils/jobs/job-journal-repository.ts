@@ -20,7 +20,7 @@ export function deleteJournal(storage: SettingsStorage, jobId: string): Promise<
   return storage.multiRemove([KEY_PREFIX + jobId]);
 }
 
-async function replayJournal(services: JournalServices, jobId: string): Promise<void> {
+export async function replayJournal(services: JournalServices, jobId: string): Promise<void> {
   const values = parseJson(await services.settingsStorage.getItem(KEY_PREFIX + jobId), jobFormValuesSchema);
   if (values) {
     const { entries, ...fields } = values;

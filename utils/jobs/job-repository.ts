@@ -74,10 +74,15 @@ export function deleteJob(database: AppDatabase, jobId: string): Promise<void> {
       .where('id', '=', jobId)
       .returning('scanRecordId')
       .executeTakeFirst();
-    if (!deletedRow?.scanRecordId) return;
-
-    const otherJobs = transaction.selectFrom('jobs').select('id').where('scanRecordId', '=', deletedRow.scanRecordId);
-    if (await otherJobs.executeTakeFirst()) return;
-    await transaction.deleteFrom('scanRecords').where('id', '=', deletedRow.scanRecordId).execute();
+    if (deletedRow?.scanRecordId) await deleteScanIfUnused(transaction, deletedRow.scanRecordId);
   });
+}
+
+export async function deleteScanIfUnused(transaction: AppDatabase, scanRecordId: string): Promise<void> {
+  const job = await transaction
+    .selectFrom('jobs')
+    .select('id')
+    .where('scanRecordId', '=', scanRecordId)
+    .executeTakeFirst();
+  if (!job) await transaction.deleteFrom('scanRecords').where('id', '=', scanRecordId).execute();
 }

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { GasRateResult, GasRateTest } from '@/utils/gas-rate/gas-rate-test';
 import { saveScanRecord } from '@/utils/scan/scan-record-repository';
 import { createChecklist } from './checklist-templates';
 import type { FullJob, Job } from './job';
 import { isDifferentBoiler, mergeJobBoilers, replaceJobBoiler, toJobBoiler, type BoilerSource } from './job-boiler';
-import { insertFullJobs } from './job-repository';
+import { deleteScanIfUnused, insertFullJobs } from './job-repository';
 import { toTestRow } from './job-rows';
 import { changeOpenJob, type JobServices, type JobWriteResult } from './open-job-repository';
 
@@ -67,9 +68,12 @@ export function saveToJob(services: JobServices, request: SaveToJobRequest): Pro
       const testRow = toTestRow(createGasRateTest(services, jobId, gasRateResult));
       await transaction.insertInto('gasRateTests').values(testRow).execute();
     }
-    return saveJob({
+    const result = await saveJob({
       ...(isDifferent ? replaceJobBoiler(job, incomingBoiler) : mergeJobBoilers(job, incomingBoiler)),
       status: gasRateResult ? 'in_progress' : job.status,
     });
+    // The job keeps one scan. The other would outlive the job, with its serial number.
+    for (const id of compact([job.scanRecordId, scanRecord?.id])) await deleteScanIfUnused(transaction, id);
+    return result;
   });
 }

@@ -84,7 +84,7 @@ export function collectMatchEvidence(reading: BadgeReading): MatchEvidence {
     hasGcField: gcField !== null,
     nearGcNumbers: listNearGcNumbers(gcNumbers[0] ?? gcField ?? ''),
     productCodes: [...findProductCodes(serial), ...(hasSerialProductCode ? [] : findProductCodes(rawText))],
-    gasType: parseGasSetting(rawText),
+    gasType: parseGasSetting(reading.rawText.slice(0, MAX_RAW_TEXT_LENGTH)),
     buildYear: serialParts && 'year' in serialParts ? serialParts.year : null,
   };
 }

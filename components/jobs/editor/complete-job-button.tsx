@@ -5,20 +5,26 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import type { JobForm } from '@/hooks/jobs/use-job-form';
 import { useCompleteJob } from '@/hooks/jobs/use-job-mutations';
-import { isMarked } from '@/utils/jobs/checklist-entry';
-import type { SafetyOutcome } from '@/utils/jobs/job';
+import type { FullJob, SafetyOutcome } from '@/utils/jobs/job';
+import { canDefaultToNotApplicable } from '@/utils/jobs/validate-checklist';
 import { formatCount } from '@/utils/text/format-count';
 import { SafetyOutcomeSheet } from './safety-outcome-sheet';
 
 interface CompleteJobButtonProps {
-  jobId: string;
+  job: FullJob;
   form: JobForm;
   onShowItem: (itemId: string) => void;
 }
 
+function describeUnmarkedItems(safetyCount: number, canMarkRest: boolean): string | undefined {
+  if (!canMarkRest) return 'An item with a reading needs your own mark.';
+  return safetyCount > 0 ? `That includes ${formatCount(safetyCount, 'safety check')}.` : undefined;
+}
+
 /** Completes the job, or opens a sheet for whatever the repository says is missing. */
-export function CompleteJobButton({ jobId, form, onShowItem }: CompleteJobButtonProps): ReactElement {
-  const { mutate, reset: closeSheet, data: result, isPending } = useCompleteJob(jobId);
+export function CompleteJobButton({ job, form, onShowItem }: CompleteJobButtonProps): ReactElement {
+  const { mutate, reset: closeSheet, data: result, isPending } = useCompleteJob(job.id);
+  const canMarkRest = form.getValues('entries').some((entry) => canDefaultToNotApplicable(entry, job));
 
   async function completeJob(safetyOutcome: SafetyOutcome | null): Promise<void> {
     Keyboard.dismiss();
@@ -27,7 +33,7 @@ export function CompleteJobButton({ jobId, form, onShowItem }: CompleteJobButton
 
   function markRestNotApplicable(): void {
     form.getValues('entries').forEach((entry, index) => {
-      if (!isMarked(entry)) form.setValue(`entries.${index}`, { ...entry, result: 'na' });
+      if (canDefaultToNotApplicable(entry, job)) form.setValue(`entries.${index}`, { ...entry, result: 'na' });
     });
     void completeJob(null);
   }
@@ -55,15 +61,11 @@ export function CompleteJobButton({ jobId, form, onShowItem }: CompleteJobButton
       {result?.kind === 'INCOMPLETE' && (
         <Sheet
           title={`${formatCount(result.unmarkedCount, 'item')} still to mark`}
-          message={
-            result.unmarkedSafetyCount > 0
-              ? `That includes ${formatCount(result.unmarkedSafetyCount, 'safety check')}.`
-              : undefined
-          }
+          message={describeUnmarkedItems(result.unmarkedSafetyCount, canMarkRest)}
           onDismiss={closeSheet}
         >
           <Button variant="primary" label="Show the first" onPress={() => showItem(result.firstUnmarkedItemId)} />
-          <Button label="Mark the rest N/A" onPress={markRestNotApplicable} />
+          {canMarkRest && <Button label="Mark the rest N/A" onPress={markRestNotApplicable} />}
         </Sheet>
       )}
       {result?.kind === 'OUTCOME_REQUIRED' && (

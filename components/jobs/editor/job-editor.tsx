@@ -37,7 +37,7 @@ export function JobEditor({ job }: { job: FullJob }): ReactElement {
             <Button variant="main" icon="refresh" label="Try saving again" onPress={() => void saveEdits()} />
           </>
         ) : (
-          <CompleteJobButton jobId={job.id} form={form} onShowItem={scrollToItem} />
+          <CompleteJobButton job={job} form={form} onShowItem={scrollToItem} />
         )
       }
     >

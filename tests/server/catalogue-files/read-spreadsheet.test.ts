@@ -69,8 +69,8 @@ test('refuses a header with two headings for one column', () => {
   expect(readText('id,maxKw,output\na,24,30\n').reason).toBe('the header has two columns for "maxKw"');
 });
 
-test('refuses a file with an unclosed quote', () => {
-  expect(readText('id,maxKw\na,24\n"b,30\nc,35\n').reason).toBe('line 3 opens a quote that is never closed');
+test.each(['c,35', 'c,"35"'])('refuses a file with an unclosed quote before the row %s', (lastRow) => {
+  expect(readText(`id,maxKw\na,24\n"b,30\n${lastRow}\n`).reason).toBe('line 3 opens a quote that is never closed');
 });
 
 test('never throws on any sequence of CSV syntax', () => {

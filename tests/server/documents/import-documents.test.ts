@@ -145,6 +145,14 @@ describe('a second import', () => {
     expect(await listLinkedModelIds()).toEqual(['baxi', 'worcester-ng']);
   });
 
+  test('keeps a manual of the same name whose models only overlap', async () => {
+    await importFiles({ 'manual.pdf': ['Worcester 47-311-37, 47-311-38'] });
+
+    await importFiles({ 'manual.pdf': ['Worcester 47-311-37, Baxi 47-999-01'] });
+
+    expect(await listLinkedModelIds()).toContain('worcester-lpg');
+  });
+
   test("keeps a model's manual of another kind that has the same file name", async () => {
     await importFiles({ 'combi.pdf': ['User guide\nBaxi 47-999-01'] });
 

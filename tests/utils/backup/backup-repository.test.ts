@@ -93,6 +93,15 @@ test("replaces an older job with the backup's copy, tests included", async () =>
   expect((await findFullJob(otherDatabase, id)).gasRateTests).toEqual([]);
 });
 
+test('keeps a completed job when the backup has a later draft of it', async () => {
+  const job = await storeCompletedJob(services);
+  const draft = { ...job, status: 'draft', completedAt: null, updatedAt: '2030-01-01T00:00:00.000Z' };
+
+  const { counts } = await restoreBackup(services.database, toFile({ ...backupFixture, jobs: [draft] }));
+
+  expect(counts).toEqual({ addedCount: 0, updatedCount: 0, keptCount: 1 });
+});
+
 test('a write that fails midway leaves no job or scan', async () => {
   await sql`CREATE TRIGGER fail BEFORE INSERT ON gas_rate_tests BEGIN SELECT RAISE(ABORT, 'full'); END`.execute(
     services.database,

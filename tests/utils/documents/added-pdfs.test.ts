@@ -1,5 +1,6 @@
-import { clearCatalogue } from '@/utils/catalogue/catalogue-repository';
-import { attachPdf, listAttachablePdfs } from '@/utils/documents/added-pdfs';
+import { buildBoilerModel } from '@/tests/support/build-boiler-model';
+import { hideBoilerModels, upsertBoilerModels, clearCatalogue } from '@/utils/catalogue/catalogue-repository';
+import { attachPdf, listAttachablePdfs, relinkAddedPdfs } from '@/utils/documents/added-pdfs';
 import { detachDocument } from '@/utils/documents/delete-documents';
 import { listModelDocuments } from '@/utils/documents/library-repository';
 import { createTestLibrary } from './create-test-library';
@@ -115,4 +116,19 @@ describe('when the file of an added PDF has gone missing', () => {
 
     expect(await library.readDocument('added')).toBe('%PDF-added');
   });
+});
+
+test('an added PDF follows its GC number to the row that replaces its model', async () => {
+  const library = await createTestLibrary([]);
+  const { database } = library;
+  await upsertBoilerModels(
+    database,
+    ['old', 'new'].map((id) => buildBoilerModel({ id, gcNumber: '47-999-77' })),
+  );
+  await library.addPickedFile({ boilerModelId: 'old' });
+  await hideBoilerModels(database, ['old']);
+
+  await relinkAddedPdfs(database);
+
+  expect(await listModelDocuments(database, 'new')).toMatchObject([{ id: 'added' }]);
 });

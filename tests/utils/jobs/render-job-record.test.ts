@@ -129,3 +129,11 @@ test("warns when a test's gas is not the boiler's", async () => {
 
   expect(renderText(job)).toContain('Rated as LPG, but this model is listed for natural gas');
 });
+
+test('puts the flagged reading of a passed item above the address', async () => {
+  const job = await buildJob({
+    entries: { combustionAtMaximum: { measurements: buildCombustionMeasurements('400', '') } },
+  });
+
+  expect(renderText(job)).toMatch(/Above 350 ppm.*Address/);
+});

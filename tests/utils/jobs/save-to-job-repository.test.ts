@@ -129,3 +129,22 @@ describe('saveToJob', () => {
     expect(result.job).toMatchObject({ boiler: { model: 'System 18' }, serial: 'AB1' });
   });
 });
+
+describe('replacing a scanned boiler with a scan that has only a serial number', () => {
+  let result;
+  beforeEach(async () => {
+    const job = await storeOpenJob(services, { scanRecord: buildScanRecord({ serial: 'AB1' }) });
+    result = await saveInput(job, {
+      scanRecord: buildScanRecord({ id: 'scan-2', serial: 'AB2' }),
+      canReplaceBoiler: true,
+    });
+  });
+
+  test("keeps the job's model", () => {
+    expect(result.job).toMatchObject({ boiler: { model: 'Combi 30' }, serial: 'AB2' });
+  });
+
+  test('deletes the old scan', async () => {
+    expect(await listRows(services.database, 'scanRecords')).toMatchObject([{ serial: 'AB2' }]);
+  });
+});

@@ -3,8 +3,8 @@ import { createCatalogueDatabase } from '@/tests/support/create-catalogue-databa
 import { hideBoilerModels } from '@/utils/catalogue/catalogue-repository';
 import { getSeedCatalogue } from '@/utils/catalogue/seed-catalogue';
 import { matchBoiler } from '@/utils/match/match-boiler';
+import { EMPTY_BADGE_READING } from '@/utils/scan/scan-record';
 
-const EMPTY_READING = { manufacturer: null, model: null, gcNumber: null, serial: null, fdCode: null, rawText: '' };
 const WORCESTER = { manufacturer: 'Worcester Bosch' };
 const VAILLANT = { manufacturer: 'Vaillant', model: 'ecoTEC plus 824' };
 /** Real names with fictitious codes and years. */
@@ -29,7 +29,7 @@ beforeAll(async () => {
 });
 
 function matchFields(fields) {
-  return matchBoiler(database, { ...EMPTY_READING, ...fields });
+  return matchBoiler(database, { ...EMPTY_BADGE_READING, ...fields });
 }
 
 /** Returns undefined unless the result is a pick list. */
@@ -144,7 +144,11 @@ test('never matches a hidden model', async () => {
   const ownDatabase = await createCatalogueDatabase([{ id: 'a', gcNumber: '47-901-11', barcodeCodes: ['7700000025'] }]);
   await hideBoilerModels(ownDatabase, ['a']);
 
-  const result = await matchBoiler(ownDatabase, { ...EMPTY_READING, gcNumber: '47-901-11', serial: '7700000025' });
+  const result = await matchBoiler(ownDatabase, {
+    ...EMPTY_BADGE_READING,
+    gcNumber: '47-901-11',
+    serial: '7700000025',
+  });
 
   expect(result).toEqual({ kind: 'NONE' });
 });
@@ -167,7 +171,7 @@ describe('with the seed catalogue', () => {
   test("returns EXACT for any model's own make, name and GC number", async () => {
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...seedModels), async ({ id, manufacturer, model, gcNumber }) => {
-        const result = await matchBoiler(seedDatabase, { ...EMPTY_READING, manufacturer, model, gcNumber });
+        const result = await matchBoiler(seedDatabase, { ...EMPTY_BADGE_READING, manufacturer, model, gcNumber });
         expect(result).toMatchObject({ kind: 'EXACT', boilerModel: { id } });
       }),
     );
@@ -176,7 +180,7 @@ describe('with the seed catalogue', () => {
   test.each([null, 'Thermwick'])(
     'returns NONE when only the size and type are known, with make %j',
     async (manufacturer) => {
-      const reading = { ...EMPTY_READING, manufacturer, model: 'Ember 28 Combi', gcNumber: '47-999-01' };
+      const reading = { ...EMPTY_BADGE_READING, manufacturer, model: 'Ember 28 Combi', gcNumber: '47-999-01' };
 
       expect(await matchBoiler(seedDatabase, reading)).toEqual({ kind: 'NONE' });
     },
@@ -185,9 +189,15 @@ describe('with the seed catalogue', () => {
   test('never opens a model of another name when the last GC digit is misread', async () => {
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...seedModels), fc.nat(9), async ({ model, gcNumber }, digit) => {
-        const reading = { ...EMPTY_READING, model, gcNumber: gcNumber.slice(0, -1) + digit };
+        const reading = { ...EMPTY_BADGE_READING, model, gcNumber: gcNumber.slice(0, -1) + digit };
         expect([undefined, model]).toContain((await matchBoiler(seedDatabase, reading)).boilerModel?.model);
       }),
     );
   });
+});
+
+test('a typed GC number gives the pick list when the badge is set for another gas', async () => {
+  const fields = { gcNumber: '47-901-11', rawText: 'Greenstar 25Si\nG31 37 mbar Propane' };
+
+  expect((await matchFields(fields)).kind).toBe('CANDIDATES');
 });

@@ -15,13 +15,23 @@ function renderFailure({ text, note }: ChecklistEntry): Markup {
   return buildMarkup`<li><strong>Failed:</strong> “${text}”<p class="typed">${note.trim()}</p></li>`;
 }
 
-/** The safety outcome, the failed checks and the totals. */
+function renderFlaggedReadings({ text, result, measurements }: ChecklistEntry): Markup[] {
+  return listReadings(measurements)
+    .filter(({ flag }) => flag !== null)
+    .map((reading) => buildMarkup`<li>Marked ${RESULT_LABELS[result]}: “${text}”${renderReading(reading)}</li>`);
+}
+
+/** The safety outcome, the failed checks, the flagged readings of other checks, and the totals. */
 export function renderSummary({ entries, safetyOutcome }: FullJob): Markup {
   const failedEntries = entries.filter(isFailed);
+  const listItems = [
+    ...failedEntries.map(renderFailure),
+    ...entries.filter((entry) => !isFailed(entry)).flatMap(renderFlaggedReadings),
+  ];
 
   return buildMarkup`<section class="summary ${failedEntries.length > 0 && 'failed'}">
     ${safetyOutcome && renderOutcome(safetyOutcome)}
-    ${failedEntries.length > 0 && buildMarkup`<ul>${failedEntries.map(renderFailure)}</ul>`}
+    ${listItems.length > 0 && buildMarkup`<ul>${listItems}</ul>`}
     <p><strong>${formatCount(entries.length, 'check')}:</strong> ${formatResultTotals(entries)}</p>
   </section>`;
 }
