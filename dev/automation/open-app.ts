@@ -17,7 +17,7 @@ export interface AppDriver {
   page: Page;
   consoleErrors: string[];
   /** Taps a button, a choice or a switch. Of several with this name, the last is the topmost. */
-  tapControl: (name: string | RegExp) => Promise<void>;
+  tapControl: (name: string | RegExp, container?: Locator) => Promise<void>;
   /** Resolves once the camera delivers frames. A browser reports it ready before that. */
   waitForCamera: () => Promise<unknown>;
   getField: (label: string) => Locator;
@@ -47,13 +47,13 @@ export async function openApp(
   return {
     page,
     consoleErrors,
-    tapControl: async (name) => {
+    tapControl: async (name, container = page.locator('body')) => {
       await doubleTapDelay;
       const options = { name, exact: true };
-      await page
+      await container
         .getByRole('button', options)
-        .or(page.getByRole('radio', options))
-        .or(page.getByRole('switch', options))
+        .or(container.getByRole('radio', options))
+        .or(container.getByRole('switch', options))
         .last()
         .click();
       doubleTapDelay = setTimeout(DOUBLE_TAP_INTERVAL_MS);

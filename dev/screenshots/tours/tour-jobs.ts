@@ -2,7 +2,7 @@ import type { Tour } from '@/dev/screenshots/tour';
 
 export const tourJobs: Tour = async ({ page, tapControl, getField, waitForText }, captureState) => {
   const markItem = (itemText: RegExp, result: string): Promise<void> =>
-    page.getByRole('radiogroup', { name: itemText }).getByRole('radio', { name: result }).click();
+    tapControl(result, page.getByRole('radiogroup', { name: itemText }));
   const scrollToText = (text: string): Promise<void> =>
     page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 
@@ -54,6 +54,11 @@ export const tourJobs: Tour = async ({ page, tapControl, getField, waitForText }
   await waitForText('Show the first');
   await captureState('unmarked');
   await tapControl('Mark the rest N/A');
+  await waitForText('1 item still to mark');
+  await captureState('unmarked-reading');
+  await tapControl('Show the first');
+  await markItem(/^Operating pressure/, 'Pass');
+  await tapControl('Complete');
   await waitForText('At Risk');
   await captureState('outcome');
   await tapControl('At Risk');
