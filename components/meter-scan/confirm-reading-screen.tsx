@@ -64,15 +64,15 @@ export function ConfirmReadingScreen(props: ConfirmReadingScreenProps): ReactEle
         <Notice message="Couldn't read the digits" detail="Type them from the photo, or retake it." />
       )}
       <PhotoViewer photo={scan.photo} label="Your photo of the meter" isInitiallyEnlarged={shouldEnlarge}>
-      <DecimalField
-        label={label}
-        isLarge
-        value={reading}
-        hint="Check every digit against the photo, the red ones too."
-        error={isSubmitted && !isValid ? 'Enter the digits that the meter shows' : undefined}
-        onChangeText={setReading}
-      />
-</PhotoViewer>
+        <DecimalField
+          label={label}
+          isLarge
+          value={reading}
+          hint="Check every digit against the photo, the red ones too."
+          error={isSubmitted && !isValid ? 'Enter the digits that the meter shows' : undefined}
+          onChangeText={setReading}
+        />
+      </PhotoViewer>
       {mayLackDigit && (
         <Notice tone="warning" message="Fewer decimal places than the start reading – check the last digit" />
       )}
