@@ -15,6 +15,7 @@ module.exports = {
   testTimeout: 90_000,
   // The default, one less than the cores, runs everything in series on two cores.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   projects: [
     {
       ...nodeProject,

@@ -20,10 +20,6 @@ export function navigateToGasRate(subject: GasRateSubject): void {
   router.push({ pathname: '/gas-rate', params: subject });
 }
 
-export function navigateToJob(id: string): void {
-  router.push({ pathname: '/jobs/[id]', params: { id } });
-}
-
 export function navigateToGuide(id: Guide['id']): void {
   router.push({ pathname: '/guides/[id]', params: { id } });
 }

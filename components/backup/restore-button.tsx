@@ -44,7 +44,7 @@ function describeResult(result: RestoreResult, defaultCv: number): RestoreReport
   const sentences = compact([
     `${formatCount(addedCount, 'job')} added.`,
     updatedCount > 0 && `${formatCount(updatedCount, 'job')} updated.`,
-    keptCount > 0 && `${formatCount(keptCount, 'job')} already up to date on this phone.`,
+    keptCount > 0 && `${formatCount(keptCount, 'job')} already on this phone, and left unchanged.`,
     defaultCv !== DEFAULT_SETTINGS.defaultCv && `Your default calorific value is ${defaultCv} MJ/m³.`,
   ]);
   return { title: 'Backup restored', message: sentences.join(' ') };

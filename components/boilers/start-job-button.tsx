@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { SaveToJobSheet } from '@/components/jobs/save-to-job-sheet';
-import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { layoutStyles } from '@/components/ui/layout-styles';
 import { useStartJob } from '@/hooks/jobs/use-job-mutations';
 import { useOpenJobs } from '@/hooks/jobs/use-jobs';
+import { useNavigateToJob } from '@/hooks/jobs/use-navigate-to-job';
 import { isDifferentBoiler, toJobBoiler, type BoilerSource } from '@/utils/jobs/job-boiler';
 
 interface StartJobButtonProps extends BoilerSource {
@@ -13,6 +13,7 @@ interface StartJobButtonProps extends BoilerSource {
 
 /** Starts a job at once, unless an open job could be for this boiler: one that has it already, or has none yet. */
 export function StartJobButton({ onSaved, ...boilerSource }: StartJobButtonProps): ReactElement {
+  const navigateToJob = useNavigateToJob();
   const openJobs = useOpenJobs().data ?? [];
   const startMutation = useStartJob();
   const [isChoosingJob, setIsChoosingJob] = useState(false);

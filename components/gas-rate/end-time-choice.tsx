@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { ChoiceGroup, type Choice } from '@/components/ui/choice-group';
+import { Notice } from '@/components/ui/notice';
 import { useDispatchMeasurement, useGasRateDraft } from '@/hooks/gas-rate/use-gas-rate-draft';
 import { useServices } from '@/hooks/use-services';
 
@@ -12,13 +13,17 @@ const END_TIME_CHOICES: Choice<EndTimeEventType>[] = [
 ];
 
 export function EndTimeChoice(): ReactElement {
-  const { clock } = useServices();
+  const { clock, timerAlerter } = useServices();
   const { alertAtMs, endedAtMs } = useGasRateDraft().measurement;
   const dispatch = useDispatchMeasurement();
   const chosenEventType = endedAtMs === alertAtMs ? 'READ_AT_ALERT' : 'READING_NOW';
+  const canAlertLate = timerAlerter.openExactAlarmSettings !== null;
 
   return (
     <>
+      {endedAtMs === null && canAlertLate && (
+        <Notice message="Swiped the alert away?" detail="It may have come late, so read the meter again now." />
+      )}
       <ChoiceGroup<EndTimeEventType>
         label="When did you read the meter?"
         choices={END_TIME_CHOICES}

@@ -23,7 +23,7 @@ export function MeterTypeChoices(): ReactElement {
   function changeMethod(isNowTestDial: boolean): void {
     if (isNowTestDial === isTestDial) return;
     // The time between two readings is not the time of one turn of the dial.
-    dispatch({ type: 'DURATION_CLEARED' });
+    dispatch({ type: 'DURATION_TYPED', text: '' });
     setValue('isTestDial', isNowTestDial);
   }
 

@@ -37,9 +37,8 @@ export function SaveResultButton({
   function showJob(savedJobId: string): void {
     reset(BLANK_DRAFT);
     showToast('success', 'Gas rate saved to the job');
-    const href = { pathname: '/jobs/[id]', params: { id: savedJobId } };
-    if (savedJobId === jobId) router.dismissTo(href);
-    else router.replace(href);
+    // With no Job screen in the stack, this replaces Gas Rate.
+    router.dismissTo({ pathname: '/jobs/[id]', params: { id: savedJobId } });
   }
 
   function saveResult(): void {

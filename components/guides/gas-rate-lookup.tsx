@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { useSettings } from '@/hooks/settings/use-settings';
 import type { GasType } from '@/utils/catalogue/boiler-model';
+import { createCvSchema } from '@/utils/gas-rate/field-schemas';
 import { getDefaultCv, type GasRateDraft } from '@/utils/gas-rate/gas-rate-draft';
 import {
   buildGasRateTable,
@@ -22,14 +23,14 @@ const ROWS_PER_HEADING = 8;
 
 const TEST_CHOICES = METER_TESTS.map((value) => ({ value, label: value.label }));
 
-/** It opens on the gas and meter of `draft`, if there is one. */
+/** It opens on the gas, calorific value and meter of `draft`, if there is one. */
 export function GasRateLookup({ draft }: { draft: GasRateDraft | null }): ReactElement {
   const settings = useSettings();
   const [gasType, setGasType] = useState<GasType>(draft?.gasType ?? 'natural gas');
   const [meterTest, setMeterTest] = useState<MeterTest>(
     draft ? getMeterTest(draft) : METRIC_TESTS[settings.defaultDurationSec],
   );
-  const cvMJ = Number(getDefaultCv(gasType, settings));
+  const cvMJ = Number(createCvSchema(gasType).safeParse(draft?.cvMJ).data ?? getDefaultCv(gasType, settings));
   const { columns, rows } = buildGasRateTable(meterTest, { gasType, cvMJ });
 
   return (

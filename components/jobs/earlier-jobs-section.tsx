@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { navigateToJob } from '@/components/navigation';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Section } from '@/components/ui/section';
 import { useJobsBySerial } from '@/hooks/jobs/use-jobs';
+import { useNavigateToJob } from '@/hooks/jobs/use-navigate-to-job';
 import { JobCard } from './job-card';
 
 export function EarlierJobsSection({ serial }: { serial: string | null }): ReactElement | null {
+  const navigateToJob = useNavigateToJob();
   const jobsQuery = useJobsBySerial(serial);
   if (jobsQuery.isPending || jobsQuery.data?.length === 0) return null;
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { MessageState } from '@/components/ui/message-state';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SelectField } from '@/components/ui/select-field';
 import { useJobCount, useJobList } from '@/hooks/jobs/use-jobs';
+import { useNavigateToJob } from '@/hooks/jobs/use-navigate-to-job';
 import { JOB_STATUS_LABELS } from '@/utils/jobs/describe-job';
 import { JOB_STATUSES, type JobStatus } from '@/utils/jobs/job';
 import { FindBoilerButtons } from './find-boiler-buttons';
@@ -36,6 +36,7 @@ export function JobsListScreen(): ReactElement {
 }
 
 function FilteredJobList(): ReactElement {
+  const navigateToJob = useNavigateToJob();
   const [status, setStatus] = useState<JobStatus | null>(null);
   const [query, setQuery] = useState('');
   const jobsQuery = useJobList(status, query);

@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { navigateToJob } from '@/components/navigation';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useStartJob } from '@/hooks/jobs/use-job-mutations';
+import { useNavigateToJob } from '@/hooks/jobs/use-navigate-to-job';
 import { FindBoilerButtons } from './find-boiler-buttons';
 
 export function NewJobButton(): ReactElement {
+  const navigateToJob = useNavigateToJob();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const startMutation = useStartJob();
   // Every choice opens another screen, which the sheet would cover.

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { navigateToJob } from '@/components/navigation';
 import { AppText } from '@/components/ui/app-text';
 import { LinkCard } from '@/components/ui/link-card';
 import { useOpenJobs } from '@/hooks/jobs/use-jobs';
+import { useNavigateToJob } from '@/hooks/jobs/use-navigate-to-job';
 import { formatJobAddress, formatJobBoiler, JOB_TYPE_LABELS } from '@/utils/jobs/describe-job';
 
 /** The open job that was changed last. */
 export function OpenJobCard(): ReactElement | null {
+  const navigateToJob = useNavigateToJob();
   const job = useOpenJobs().data?.[0];
   if (!job) return null;
 

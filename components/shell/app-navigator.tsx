@@ -14,12 +14,7 @@ export function AppNavigator(): ReactElement {
   };
   return (
     <SheetHost>
-      <Stack screenOptions={screenOptions}>
-        <Stack.Screen name="index" />
-        {/* Each edits one stored thing, so opening it again moves it to the top instead of stacking a copy. */}
-        <Stack.Screen name="gas-rate" dangerouslySingular />
-        <Stack.Screen name="jobs/[id]/index" dangerouslySingular />
-      </Stack>
+      <Stack screenOptions={screenOptions} />
     </SheetHost>
   );
 }

@@ -5,8 +5,9 @@ import type { GasRateResult } from '@/utils/gas-rate/gas-rate-test';
 import type { JobType, SafetyOutcome } from '@/utils/jobs/job';
 import { completeJob, reopenJob, type CompletionResult } from '@/utils/jobs/job-completion-repository';
 import { changeJobBoiler, changeJobType, removeGasRateTest } from '@/utils/jobs/job-edit-repository';
+import { replayJournal, type JournalServices } from '@/utils/jobs/job-journal-repository';
 import { deleteJob } from '@/utils/jobs/job-repository';
-import type { JobServices, JobWriteResult } from '@/utils/jobs/open-job-repository';
+import type { JobWriteResult } from '@/utils/jobs/open-job-repository';
 import {
   saveToJob,
   startJob,
@@ -19,7 +20,7 @@ import { useInvalidateJobs } from './use-jobs';
 type JobMutation<Result, Input> = UseMutationResult<Result, Error, Input>;
 
 function useJobMutation<Result, Input = void>(
-  writeJob: (services: JobServices, input: Input) => Promise<Result>,
+  writeJob: (services: JournalServices, input: Input) => Promise<Result>,
 ): JobMutation<Result, Input> {
   const services = useServices();
   const invalidateJobs = useInvalidateJobs();
@@ -32,7 +33,10 @@ export function useStartJob(): JobMutation<string, JobInput> {
 }
 
 export function useSaveToJob(): JobMutation<SaveToJobResult, SaveToJobRequest> {
-  return useJobMutation(saveToJob);
+  return useJobMutation(async (services, request) => {
+    await replayJournal(services, request.jobId);
+    return saveToJob(services, request);
+  });
 }
 
 /** For a test that the job itself opened. It names no boiler, so the result is never DIFFERENT_BOILER. */

@@ -28,7 +28,7 @@ export interface ScanReview {
   markSaved: () => void;
 }
 
-const IDENTIFYING_FIELDS = ['manufacturer', 'model', 'gcNumber'] as const;
+const IDENTIFYING_FIELDS = ['manufacturer', 'model', 'gcNumber', 'serial'] as const;
 
 export function useScanReview(scanRecord: ScanRecord): ScanReview {
   const form = useForm({

@@ -3,11 +3,18 @@ import { groupBy, isSubset } from 'es-toolkit';
 import type { ModelIndex } from './model-index';
 import { getTitleAndKind, mergeOverrides, type ModelLink, type SourceDocument } from './source-document';
 
+interface MatchRule {
+  getKey: (document: SourceDocument) => string;
+  needsSameModels: boolean;
+  /** Limits the rule to some of the new documents. */
+  isApplicable?: (newDocument: SourceDocument) => boolean;
+}
+
 /**
  * How a file is recognised as a stored document, strongest evidence first. A path alone is not enough: two makes'
  * directories can each hold a manual.pdf.
  */
-const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSameModels: boolean }[] = [
+const MATCH_RULES: MatchRule[] = [
   // Unchanged.
   { getKey: ({ contentHash, filePath }) => `${contentHash} ${filePath}`, needsSameModels: false },
   // Moved or renamed.
@@ -17,8 +24,12 @@ const MATCH_RULES: { getKey: (document: SourceDocument) => string; needsSameMode
     getKey: (document) => `${getTitleAndKind(document).kind} ${path.basename(document.filePath)}`,
     needsSameModels: true,
   },
-  // A new edition of a document whose kind a CSV corrected.
-  { getKey: ({ kind, filePath }) => `${kind} ${path.basename(filePath)}`, needsSameModels: true },
+  // A new edition of a document whose kind an earlier CSV corrected.
+  {
+    getKey: ({ kind, filePath }) => `${kind} ${path.basename(filePath)}`,
+    needsSameModels: true,
+    isApplicable: ({ override }) => override.kind === null,
+  },
 ];
 
 /** An edition may add models or drop them. A file that does both is another manual. */
@@ -38,9 +49,10 @@ export function matchDocuments(
 ): Map<SourceDocument, SourceDocument> {
   const storedByNewDocument = new Map<SourceDocument, SourceDocument>();
   const unmatchedDocuments = new Set(storedDocuments);
-  for (const { getKey, needsSameModels } of MATCH_RULES) {
+  for (const { getKey, needsSameModels, isApplicable } of MATCH_RULES) {
     const candidatesByKey = groupBy(storedDocuments, getKey);
     for (const document of newDocuments.filter((newDocument) => !storedByNewDocument.has(newDocument))) {
+      if (isApplicable && !isApplicable(document)) continue;
       const match = candidatesByKey[getKey(document)]?.find(
         (candidate) =>
           unmatchedDocuments.has(candidate) && (!needsSameModels || coversSameModels(document, candidate, modelIndex)),

@@ -15,8 +15,8 @@ async function runWorker(threadCount: number): Promise<void> {
   sharp.cache(false);
   sharp.concurrency(threadCount);
 
-  // The engine's threads would keep the process alive after its parent has gone.
-  process.on('disconnect', () => process.exit());
+  // The engine's threads would outlive the parent. process.exit() aborts while one is busy, and can dump a photo.
+  process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 
   const engine = await createOcrEngine(threadCount);
   // Warms up the engine before READY.

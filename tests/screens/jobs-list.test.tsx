@@ -3,7 +3,7 @@ import { listRows } from '@/tests/support/database-controls';
 import { GAS_RATE_RESULT, storeCompletedJob, storeOpenJob } from '@/tests/support/job-builders';
 import { createTestServices } from './support/create-test-services';
 import { renderApp } from './support/render-app';
-import { advanceTime, tapControl, typeReadings, typeText } from './support/user-actions';
+import { advanceTime, tapControl, tapControls, typeReadings, typeText } from './support/user-actions';
 
 test('a fresh install shows the empty state', async () => {
   await renderApp('/jobs');
@@ -110,9 +110,29 @@ test('opening a job again from its boiler leaves one screen that edits it', asyn
   await tapControl('Start job');
   await typeText('Notes', 'Fan noisy');
   await tapControl('Manuals');
-  await typeText('Serial number', 'AB1');
 
   await tapControl(/^No address/);
 
   expect(screen.getByLabelText('Notes', { includeHiddenElements: true })).toHaveDisplayValue('Fan noisy');
+});
+
+describe("editing an unlisted boiler's name from its job", () => {
+  beforeEach(async () => {
+    await renderApp('/scan-result');
+    await typeText('Model', 'Embr 18');
+    await typeText('Serial number', 'WRONG1');
+    await tapControls('Save to job', 'New job');
+    await typeText('Serial number', 'RIGHT2');
+    await tapControl('Edit boiler details');
+    await typeText('Model', 'Ember 18');
+    await tapControls('Save to job', /^No address/, "Save and replace the job's boiler");
+  });
+
+  test('returns to the job with the new name', () => {
+    expect(screen.getByRole('heading', { name: 'Ember 18' })).toBeOnTheScreen();
+  });
+
+  test('keeps the serial number that was corrected on the job', () => {
+    expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('RIGHT2');
+  });
 });

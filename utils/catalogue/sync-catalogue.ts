@@ -29,9 +29,10 @@ async function applyPage(transaction: AppDatabase, page: CatalogueChanges, nowMs
   await upsertBoilerModels(transaction, page.boilerModels);
   await upsertDocuments(transaction, page.documents);
   await upsertFdRules(transaction, page.fdRules);
-  await relinkAddedPdfs(transaction);
   await updateCatalogueState(transaction, { catalogueVersion: page.catalogueVersion });
-  if (!page.hasMore) await updateCatalogueState(transaction, { syncedAt: new Date(nowMs).toISOString() });
+  if (page.hasMore) return;
+  await relinkAddedPdfs(transaction);
+  await updateCatalogueState(transaction, { syncedAt: new Date(nowMs).toISOString() });
 }
 
 /**

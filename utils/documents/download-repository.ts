@@ -22,7 +22,9 @@ export async function enqueueDownloads(database: AppDatabase, documents: Library
   }));
 
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    const ids = batch.map((row) => row.documentId);
+    // A requested file is ready on every model that it covers.
+    const contentHashes = batch.map((row) => row.contentHash);
+    const ids = database.selectFrom('documents').select('id').where('contentHash', 'in', contentHashes);
     await database.deleteFrom('detachedDocuments').where('documentId', 'in', ids).execute();
     await database
       .insertInto('documentDownloads')

@@ -72,11 +72,14 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
       return { ...state, phase: 'END_PROMPT', alertAtMs: Math.max(state.alertAtMs, event.notifiedAtMs ?? 0) };
     case 'SCREEN_LEFT':
       // Clears `endedAtMs` while `endReading` is empty, so that the prompt asks when the meter was read.
-      return state.phase === 'END_PROMPT' && state.endReading === '' ? setEndTime(state, null) : state;
+      return state.phase === 'END_PROMPT' && state.endReading === '' && !hasOwnEndTime(state)
+        ? setEndTime(state, null)
+        : state;
     case 'READ_AT_ALERT':
       return setEndTime(state, state.alertAtMs);
     case 'READING_NOW':
-      return setEndTime(state, event.nowMs);
+      // A reading typed after an earlier "Reading it now" belongs to that time.
+      return { ...setEndTime(state, event.nowMs), endReading: hasOwnEndTime(state) ? '' : state.endReading };
     case 'END_CONFIRMED':
       return state.endedAtMs === null ? state : { ...state, phase: 'IDLE' };
 
@@ -91,6 +94,11 @@ export function reduceMeasurement(state: Measurement, event: MeasurementEvent): 
     case 'CLOCK_CHANGED':
       return { ...EMPTY_MEASUREMENT, phase: 'CLOCK_CHANGED' };
   }
+}
+
+/** True when the test ends at a tap on "Reading it now", and not at the alert. */
+function hasOwnEndTime({ endedAtMs, alertAtMs }: Measurement): boolean {
+  return endedAtMs !== null && endedAtMs !== alertAtMs;
 }
 
 function clearTimes(state: Measurement): Measurement {

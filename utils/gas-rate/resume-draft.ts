@@ -35,16 +35,20 @@ export function resumeDraft(storedDraft: GasRateDraft, newDraft: GasRateDraft): 
   };
 }
 
-/** Gives the stored test to the boiler of `newDraft`, if it has one, with that boiler's expected rate. Its kW never changes. */
+/** Gives the stored test to the boiler of `newDraft`, if it has one, with that boiler's expected rate. */
 export function moveMeasurement(storedDraft: GasRateDraft, newDraft: GasRateDraft): GasRateDraft {
   if (!hasSubject(newDraft.subject)) return storedDraft;
 
   const isSameModel = storedDraft.boiler === null || isEqual(storedDraft.boiler, newDraft.boiler);
   const isFromThisBadge = isSameModel && storedDraft.expectedSource !== 'CATALOGUE' && storedDraft.expectedKw !== '';
+  // Natural gas on a test from Home is only the default, so a boiler of unknown fuel still asks.
+  const isGasAssumed =
+    !hasSubject(storedDraft.subject) && storedDraft.gasType === 'natural gas' && !storedDraft.isCvTyped;
+  const needsGas = storedDraft.gasType === null || (isGasAssumed && newDraft.gasType === null);
   return {
     ...storedDraft,
     ...pick(newDraft, ['subject', 'boiler']),
     ...(!isFromThisBadge && pick(newDraft, EXPECTED_RATE_FIELDS)),
-    ...(storedDraft.gasType === null && pick(newDraft, GAS_FIELDS)),
+    ...(needsGas && pick(newDraft, GAS_FIELDS)),
   };
 }

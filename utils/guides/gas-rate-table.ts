@@ -36,9 +36,9 @@ export const METER_TESTS: MeterTest[] = [
   ...TEST_DIAL_VOLUMES_FT3.map((dialVolumeFt3) => ({ label: `Imperial, ${dialVolumeFt3} ft³ dial`, dialVolumeFt3 })),
 ];
 
-export function getMeterTest({ isTestDial, dialVolumeFt3, timerDurationSec }: GasRateDraft): MeterTest {
-  const dialTest = METER_TESTS.find((test) => 'dialVolumeFt3' in test && test.dialVolumeFt3 === dialVolumeFt3);
-  return isTestDial && dialTest ? dialTest : METRIC_TESTS[timerDurationSec];
+export function getMeterTest({ meterType, dialVolumeFt3, timerDurationSec }: GasRateDraft): MeterTest {
+  const dialTest = METER_TESTS.find((test) => 'dialVolumeFt3' in test && test.dialVolumeFt3 === (dialVolumeFt3 ?? 1));
+  return meterType === 'imperial' && dialTest ? dialTest : METRIC_TESTS[timerDurationSec];
 }
 
 interface Gas {

@@ -59,18 +59,23 @@ export function isDifferentBoiler(first: JobBoiler, second: JobBoiler): boolean 
 
 /** Fills in what `current` lacks from `incoming`, which must not be a different boiler. */
 export function mergeJobBoilers(current: JobBoiler, incoming: JobBoiler): JobBoiler {
-  const { boilerModelId, boiler } = current.boilerModelId || !incoming.boiler ? current : incoming;
+  // A scan that disputes the catalogue's fuel must outrank it.
+  const isFuelDisputed =
+    incoming.boilerModelId !== null && incoming.boiler?.fuel === null && Boolean(current.boiler?.fuel);
+  const isIncomingPreferred = isFuelDisputed || (current.boilerModelId === null && incoming.boiler !== null);
+  const { boilerModelId, boiler } = isIncomingPreferred ? incoming : current;
   return {
     boilerModelId,
     boiler,
-    scanRecordId: current.scanRecordId ?? incoming.scanRecordId,
+    scanRecordId: isFuelDisputed ? incoming.scanRecordId : (current.scanRecordId ?? incoming.scanRecordId),
     serial: current.serial || incoming.serial,
     fdCode: current.fdCode || incoming.fdCode,
   };
 }
 
-/** `incoming` wins where they differ. The job keeps the rest, except the FD code of a replaced serial number. */
+/** Another model replaces everything. Another serial number or FD code alone keeps the job's model. */
 export function replaceJobBoiler(current: JobBoiler, incoming: JobBoiler): JobBoiler {
+  if (isDifferentModel(current, incoming)) return incoming;
   const { boilerModelId, boiler } = incoming.boiler ? incoming : current;
   return {
     boilerModelId,

@@ -166,3 +166,17 @@ test.each([
 ])('isStartReadingExpired for %s, with a 60 s timer', (_case, events, nowMs, isExpired) => {
   expect(isStartReadingExpired(applyEvents(...events), 60, nowMs)).toBe(isExpired);
 });
+
+describe('after "Reading it now" at 63 s', () => {
+  const events = [START_TYPED, TIMER_STARTED, ZERO_ON_SCREEN, { type: 'READING_NOW', nowMs: 73_000 }];
+
+  test('a second tap clears the typed end reading', () => {
+    const state = applyEvents(...events, { type: 'END_TYPED', text: '48.156' }, { type: 'READING_NOW', nowMs: 85_000 });
+
+    expect(state.endReading).toBe('');
+  });
+
+  test('leaving the screen keeps the duration', () => {
+    expect(applyEvents(...events, { type: 'SCREEN_LEFT' }).durationSec).toBe('63');
+  });
+});

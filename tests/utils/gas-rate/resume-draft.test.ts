@@ -65,6 +65,12 @@ describe('moveMeasurement', () => {
     expect(moveMeasurement(storedDraft, buildGasRateDraft({}, SECOND_BOILER)).expectedKw).toBe('');
   });
 
+  test('asks for the gas when a test from Home moves to a boiler of unknown fuel', () => {
+    const newDraft = buildGasRateDraft({}, { ...SECOND_BOILER, gasType: null });
+
+    expect(moveMeasurement(buildGasRateDraft(READING), newDraft).gasType).toBeNull();
+  });
+
   test('keeps the gas that the test was rated with', () => {
     const lpgDraft = buildGasRateDraft({}, { ...SECOND_BOILER, gasType: 'LPG', cvMJ: '95.65' });
 

@@ -96,6 +96,15 @@ describe('saveToJob', () => {
     expect(result.job.serial).toBe('AB1');
   });
 
+  test("a badge that is set for another gas clears the job's catalogue fuel", async () => {
+    const job = await storeOpenJob(services, { scanRecord: buildScanRecord({ serial: 'AB1' }) });
+    const scanRecord = buildScanRecord({ id: 'lpg-scan', rawText: 'Set for G31 37 mbar' });
+
+    const result = await saveInput(job, { boilerModel: buildBoilerModel(), scanRecord });
+
+    expect(result.job).toMatchObject({ boiler: { fuel: null }, scanRecordId: 'lpg-scan' });
+  });
+
   test('treats serial numbers that differ only in case and separators as equal', async () => {
     const job = await storeOpenJob(services, { fields: { serial: 'ab-1' } });
 
@@ -121,12 +130,12 @@ describe('saveToJob', () => {
     expect(await findFullJob(services.database, job.id)).toEqual(job);
   });
 
-  test('canReplaceBoiler replaces the model and keeps the typed serial number', async () => {
+  test("canReplaceBoiler replaces the boiler and clears the old one's serial number", async () => {
     const job = await storeOpenJob(services, { fields: { serial: 'AB1' } });
 
     const result = await saveInput(job, { boilerModel: OTHER_MODEL, canReplaceBoiler: true });
 
-    expect(result.job).toMatchObject({ boiler: { model: 'System 18' }, serial: 'AB1' });
+    expect(result.job).toMatchObject({ boiler: { model: 'System 18' }, serial: '' });
   });
 });
 
