@@ -7,6 +7,10 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 const nodeProject = {
   testEnvironment: 'node',
+  // Has babel-preset-expo compile for Node, not for Hermes.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'web', isServer: true } }],
+  },
   moduleNameMapper,
   transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${esmPackages})/)`],
 };

@@ -12,10 +12,10 @@ function runQuery(sqlite: Database, sqlText: string, parameters: BindParams): ob
   }
 }
 
-/** The phone's database on real SQLite (sql.js), not yet migrated. `fileBytes` is a database file to start from. */
-export function createInMemoryDatabase(fileBytes?: Uint8Array): AppDatabase {
+/** The phone's database on real SQLite (sql.js). Without `existingSqlite`, it is empty and not yet migrated. */
+export function createInMemoryDatabase(existingSqlite?: Database): AppDatabase {
   return createAppDatabase(async () => {
-    const sqlite = new (await initSqlJs()).Database(fileBytes);
+    const sqlite = existingSqlite ?? new (await initSqlJs()).Database();
     return {
       db: sqlite,
       close: () => sqlite.close(),

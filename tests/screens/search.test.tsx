@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, renderWithFault } from './support/render-app';
+import { createInMemoryDatabase } from '@/dev/fakes/in-memory-database';
+import { createTestServices } from './support/create-test-services';
+import { renderApp } from './support/render-app';
 import { advanceTime, tapControl, typeText } from './support/user-actions';
 
 async function typeSearchQuery(query) {
@@ -8,7 +10,9 @@ async function typeSearchQuery(query) {
 }
 
 test('acceptance check 1: a fresh install lists the models for "47-311" offline, 200 ms after typing', async () => {
-  await renderWithFault('/search', 'offline');
+  const services = { ...(await createTestServices()), database: createInMemoryDatabase() };
+  services.network.setSwitch('offline', true);
+  await renderApp('/search', services);
 
   await typeSearchQuery('47-311');
 

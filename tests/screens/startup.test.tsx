@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
+import { createInMemoryDatabase } from '@/dev/fakes/in-memory-database';
 import { createInMemoryStorage } from '@/tests/support/create-in-memory-storage';
 import { setReadOnly } from '@/tests/support/database-controls';
 import { createTestServices } from './support/create-test-services';
@@ -16,7 +17,7 @@ test('refuses a database from a newer app version', async () => {
 });
 
 test('"Try again" opens the app once the database can be written', async () => {
-  const services = await createTestServices();
+  const services = { ...(await createTestServices()), database: createInMemoryDatabase() };
   await setReadOnly(services.database, true);
   await renderApp('/', services);
   await setReadOnly(services.database, false);

@@ -16,7 +16,7 @@ describe("version 1.0's phone database, after today's migrations", () => {
   beforeAll(async () => {
     const sqlite = new (await initSqlJs()).Database();
     sqlite.exec(readFileSync('tests/fixtures/phone-database-1.0.sql', 'utf8'));
-    database = createInMemoryDatabase(sqlite.export());
+    database = createInMemoryDatabase(sqlite);
     await migrateDatabase(database);
   });
 
