@@ -9,7 +9,7 @@ const nodeProject = {
   testEnvironment: 'node',
   // Has babel-preset-expo compile for Node, not for Hermes.
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'web', isServer: true } }],
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isServer: true } }],
   },
   moduleNameMapper,
   transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${esmPackages})/)`],
@@ -19,6 +19,8 @@ module.exports = {
   testTimeout: 90_000,
   // The default, one less than the cores, runs everything in series on two cores.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker grows with each file, and a large one exits too slowly for Jest.
+  workerIdleMemoryLimit: '500MB',
   testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   projects: [
     {
